@@ -1,0 +1,51 @@
+"""Creates and drops the databases of development, tests and benchmarks."""
+
+import os
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
+
+import psycopg
+from psycopg import sql
+from sqlalchemy import make_url
+
+from pacewell.migrate import migrate_database
+
+DEFAULT_DATABASE_URL = "postgresql:///pacewell_dev"
+
+
+def get_database_url() -> str:
+    return os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+
+
+def build_sibling_url(database_url: str, database_name: str) -> str:
+    """Return the address of `database_name` on the server of `database_url`."""
+    url = make_url(database_url).set(drivername="postgresql", database=database_name)
+    return url.render_as_string(hide_password=False)
+
+
+def prepare_database(database_url: str) -> None:
+    """Create the database if it is missing, then migrate it."""
+    name = str(make_url(database_url).database)
+    with _connect_to_server(database_url) as connection:
+        if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
+            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+    migrate_database(database_url)
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the address of a new, migrated database beside DATABASE_URL, and drop it afterwards."""
+    name = f"pacewell_temporary_{uuid4().hex[:12]}"
+    database_url = build_sibling_url(get_database_url(), name)
+    try:
+        prepare_database(database_url)
+        yield database_url
+    finally:
+        statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(sql.Identifier(name))
+        with _connect_to_server(database_url) as connection:
+            connection.execute(statement)
+
+
+def _connect_to_server(database_url: str) -> psycopg.Connection:
+    return psycopg.connect(build_sibling_url(database_url, "postgres"), autocommit=True)

@@ -1,0 +1,88 @@
+"""Session rows, and the tokens that name them."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import ColumnElement, and_, delete, select
+from sqlalchemy.orm import Session, joinedload
+
+from pacewell.auth.models import AuthSession
+from pacewell.clock import get_now
+from pacewell.config import Settings
+from pacewell.errors import UnauthorizedError
+from pacewell.events.changes import Change, publish_change
+from pacewell.members.models import Member, User
+
+IDLE_TIMEOUT = timedelta(days=30)
+MAX_SESSION_AGE = timedelta(days=180)
+# `last_used_at` is written at most this often, so that reads stay reads.
+LAST_USED_RESOLUTION = timedelta(hours=1)
+TOKEN_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class Identity:
+    """The owner of a valid token. `member` is None without an active membership."""
+
+    session_id: UUID
+    user: User
+    member: Member | None
+
+
+def start_session(session: Session, settings: Settings, user: User) -> str:
+    """Create a session for `user` and return its token."""
+    auth_session = AuthSession(user_id=user.id, last_used_at=get_now())
+    session.add(auth_session)
+    session.flush()
+    claims = {"sid": str(auth_session.id), "exp": auth_session.created_at + MAX_SESSION_AGE}
+    return jwt.encode(claims, _load_signing_key(settings), TOKEN_ALGORITHM)
+
+
+def authenticate_token(session: Session, settings: Settings, token: str) -> Identity:
+    row = session.execute(
+        select(AuthSession, User, Member)
+        .join(User, User.id == AuthSession.user_id)
+        .outerjoin(Member, and_(Member.user_id == User.id, Member.active))
+        .where(AuthSession.id == _decode_session_id(settings, token), build_unexpired_condition())
+        .options(joinedload(Member.organisation))
+    ).one_or_none()
+    if row is None:
+        raise UnauthorizedError
+    auth_session, user, member = row
+    if get_now() - auth_session.last_used_at > LAST_USED_RESOLUTION:
+        auth_session.last_used_at = get_now()
+    return Identity(auth_session.id, user, member)
+
+
+def end_sessions(session: Session, condition: ColumnElement[bool]) -> None:
+    """Revoke the sessions that match `condition`, and close their event sockets."""
+    statement = delete(AuthSession).where(condition).returning(AuthSession.id)
+    for session_id in session.scalars(statement).all():
+        publish_change(session, Change(resource="session", id=session_id))
+
+
+def build_unexpired_condition() -> ColumnElement[bool]:
+    now = get_now()
+    return and_(
+        AuthSession.last_used_at > now - IDLE_TIMEOUT,
+        AuthSession.created_at > now - MAX_SESSION_AGE,
+    )
+
+
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def _decode_session_id(settings: Settings, token: str) -> UUID:
+    try:
+        claims = jwt.decode(
+            token,
+            _load_signing_key(settings),
+            algorithms=[TOKEN_ALGORITHM],
+            options={"require": ["exp", "sid"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError from error
+    return UUID(claims["sid"])

@@ -1,0 +1,62 @@
+"""The engine, and the one transaction of each request."""
+
+from collections.abc import AsyncIterator, Iterator
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy import URL, Engine, create_engine, func, make_url, select
+from sqlalchemy.orm import Session
+
+from pacewell.config import Settings
+
+LOCK_TIMEOUT_MS = 5000
+CONNECT_TIMEOUT_SECONDS = 5
+# Connections beyond the pool, for work outside a request, such as scheduled jobs.
+BACKGROUND_CONNECTION_COUNT = 4
+
+
+def build_engine_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(settings: Settings) -> Engine:
+    return create_engine(
+        build_engine_url(settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=BACKGROUND_CONNECTION_COUNT,
+        hide_parameters=True,
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "options": f"-c lock_timeout={LOCK_TIMEOUT_MS} -c timezone=UTC -c jit=off",
+        },
+    )
+
+
+def acquire_advisory_lock(session: Session, key: str) -> None:
+    """Block other transactions that lock `key` until this transaction ends."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+
+
+async def reserve_connection(connection: HTTPConnection) -> AsyncIterator[None]:
+    """Wait for a free pool connection without occupying a worker thread.
+
+    Otherwise every thread can block on the pool while the requests that hold its
+    connections wait for a thread.
+    """
+    async with connection.app.state.connection_semaphore:
+        yield
+
+
+def open_session(
+    connection: HTTPConnection,
+    _reservation: Annotated[None, Depends(reserve_connection, scope="function")],
+) -> Iterator[Session]:
+    """Yield the request's session; commit on success and roll back on an exception."""
+    with connection.app.state.session_factory() as session:
+        yield session
+        session.commit()
+
+
+# With scope="function" the commit precedes the response, so a failed commit never answers 200.
+DatabaseSession = Annotated[Session, Depends(open_session, scope="function")]

@@ -1,0 +1,19 @@
+"""Every feature's router."""
+
+from fastapi import APIRouter
+
+from pacewell import health
+from pacewell.auth.router import router as auth_router
+from pacewell.chains.chain_router import router as chain_router
+from pacewell.chains.store_router import router as store_router
+from pacewell.members.profile_router import router as profile_router
+from pacewell.organisations.router import router as organisation_router
+
+ROUTERS: list[APIRouter] = [
+    health.router,
+    auth_router,
+    profile_router,
+    organisation_router,
+    chain_router,
+    store_router,
+]
