@@ -8,6 +8,7 @@ from pacewell.chains.chain_router import router as chain_router
 from pacewell.chains.store_router import router as store_router
 from pacewell.members.profile_router import router as profile_router
 from pacewell.organisations.router import router as organisation_router
+from pacewell.tasks.router import router as task_router
 
 ROUTERS: list[APIRouter] = [
     health.router,
@@ -16,4 +17,5 @@ ROUTERS: list[APIRouter] = [
     organisation_router,
     chain_router,
     store_router,
+    task_router,
 ]
