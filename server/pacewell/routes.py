@@ -6,6 +6,7 @@ from pacewell import health
 from pacewell.auth.router import router as auth_router
 from pacewell.chains.chain_router import router as chain_router
 from pacewell.chains.store_router import router as store_router
+from pacewell.members.contact_router import router as contact_router
 from pacewell.members.profile_router import router as profile_router
 from pacewell.organisations.router import router as organisation_router
 from pacewell.tasks.router import router as task_router
@@ -14,6 +15,7 @@ ROUTERS: list[APIRouter] = [
     health.router,
     auth_router,
     profile_router,
+    contact_router,
     organisation_router,
     chain_router,
     store_router,

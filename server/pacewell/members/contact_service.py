@@ -1,0 +1,54 @@
+"""The directory from which every role picks an assignee or a recipient."""
+
+from typing import Any
+
+from sqlalchemy import Select, and_, any_, or_
+from sqlalchemy.orm import Session
+
+from pacewell.auth.caller import Caller
+from pacewell.chains.models import Chain
+from pacewell.chains.scope import get_chain, get_store
+from pacewell.members.contact_schemas import ContactFilter, ContactOut
+from pacewell.members.models import SUPPLIER_ROLES, Member, Role, User
+from pacewell.members.scope import select_contacts
+from pacewell.pagination import Page, fetch_page
+from pacewell.text_search import build_natural_key, build_search_condition
+
+
+def list_contacts(session: Session, caller: Caller, query: ContactFilter) -> Page[ContactOut]:
+    statement = select_contact_columns(select_contacts(caller), query.search)
+    is_supplier_staff = Member.role.in_(SUPPLIER_ROLES)
+    if query.chain_id:
+        chain = get_chain(session, caller, query.chain_id)
+        statement = statement.where(or_(is_supplier_staff, Member.chain_id == chain.id))
+    if query.store_id:
+        store = get_store(session, caller, query.store_id)
+        is_coordinator = and_(
+            Member.role == Role.CHAIN_COORDINATOR, Member.chain_id == store.chain_id
+        )
+        is_employee = any_(Member.store_ids) == store.id
+        statement = statement.where(or_(is_supplier_staff, is_coordinator, is_employee))
+    if query.exclude_supplier_staff:
+        statement = statement.where(~is_supplier_staff)
+    if query.exclude_self:
+        statement = statement.where(Member.id != caller.member_id)
+
+    sort_keys = [build_natural_key(User.display_name), Member.id]
+    rows, cursor = fetch_page(session, statement, query, sort_keys)
+    return Page(items=[ContactOut.model_validate(row) for row in rows], next_cursor=cursor)
+
+
+def select_contact_columns(members: Select[Member], search: str = "") -> Select[*tuple[Any, ...]]:
+    """Select the `ContactOut` fields of `members` whose name, e-mail or chain has `search`."""
+    statement = members.outerjoin(Chain, Chain.id == Member.chain_id).with_only_columns(
+        Member.id.label("uid"),
+        User.display_name.label("name"),
+        User.email,
+        User.phone,
+        Member.role,
+        Member.chain_id,
+        Chain.name.label("chain_name"),
+    )
+    if search:
+        return statement.where(build_search_condition(search, User.name, User.email, Chain.name))
+    return statement
