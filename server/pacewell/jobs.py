@@ -7,6 +7,7 @@ from apscheduler.schedulers.background import BackgroundScheduler
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session, sessionmaker
 
+from pacewell.attachments.service import delete_unclaimed_attachments
 from pacewell.auth.cleanup import delete_expired_credentials
 from pacewell.clock import get_now
 
@@ -16,6 +17,7 @@ Job = Callable[[Session], None]
 
 JOBS: list[Job] = [
     delete_expired_credentials,
+    delete_unclaimed_attachments,
 ]
 
 

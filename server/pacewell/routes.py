@@ -3,6 +3,7 @@
 from fastapi import APIRouter
 
 from pacewell import health
+from pacewell.attachments.router import router as attachment_router
 from pacewell.auth.router import router as auth_router
 from pacewell.chains.chain_router import router as chain_router
 from pacewell.chains.store_router import router as store_router
@@ -20,4 +21,5 @@ ROUTERS: list[APIRouter] = [
     chain_router,
     store_router,
     task_router,
+    attachment_router,
 ]
