@@ -1,0 +1,16 @@
+import { generatePDF } from 'react-native-html-to-pdf';
+
+import { runDeviceOperation } from '../utilities/DeviceError';
+import { moveToCache } from './fileSystem';
+
+const A4_POINTS = { width: 595, height: 842 };
+// iOS only. Its defaults are a beige page without CSS backgrounds.
+const IOS_OPTIONS = { bgColor: '#FFFFFF', shouldPrintBackgrounds: true };
+
+export function createPdf({ html, fileName }) {
+  return runDeviceOperation('pdf_failed', async () => {
+    // The library's own fileName option gets a random suffix on Android, so the file is renamed.
+    const { filePath } = await generatePDF({ html, ...A4_POINTS, ...IOS_OPTIONS });
+    return { uri: await moveToCache(filePath, `${fileName}.pdf`) };
+  });
+}
