@@ -49,9 +49,9 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column(
-            "is_open",
+            "is_done",
             sa.Boolean(),
-            sa.Computed("status NOT IN ('approved', 'cancelled')", persisted=True),
+            sa.Computed("status IN ('approved', 'cancelled')", persisted=True),
             nullable=False,
         ),
         sa.Column("reject_reason", sa.Text(), nullable=True),
@@ -68,28 +68,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
     )
     op.create_index(
-        op.f("ix_tasks_assignee_uid_is_open_due_date_id"),
+        op.f("ix_tasks_assignee_uid_is_done_due_date_id"),
         "tasks",
-        ["assignee_uid", "is_open", "due_date", "id"],
+        ["assignee_uid", "is_done", "due_date", "id"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_tasks_chain_id_is_open_due_date_id"),
+        op.f("ix_tasks_chain_id_is_done_due_date_id"),
         "tasks",
-        ["chain_id", "is_open", "due_date", "id"],
+        ["chain_id", "is_done", "due_date", "id"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_tasks_org_id_is_open_due_date_id"),
+        op.f("ix_tasks_org_id_is_done_due_date_id"),
         "tasks",
-        ["org_id", "is_open", "due_date", "id"],
+        ["org_id", "is_done", "due_date", "id"],
         unique=False,
         postgresql_include=["status"],
     )
     op.create_index(
-        op.f("ix_tasks_store_id_is_open_due_date_id"),
+        op.f("ix_tasks_store_id_is_done_due_date_id"),
         "tasks",
-        ["store_id", "is_open", "due_date", "id"],
+        ["store_id", "is_done", "due_date", "id"],
         unique=False,
     )
     op.create_table(
@@ -129,12 +129,12 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_task_events_task_id"), table_name="task_events")
     op.drop_table("task_events")
-    op.drop_index(op.f("ix_tasks_store_id_is_open_due_date_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_store_id_is_done_due_date_id"), table_name="tasks")
     op.drop_index(
-        op.f("ix_tasks_org_id_is_open_due_date_id"),
+        op.f("ix_tasks_org_id_is_done_due_date_id"),
         table_name="tasks",
         postgresql_include=["status"],
     )
-    op.drop_index(op.f("ix_tasks_chain_id_is_open_due_date_id"), table_name="tasks")
-    op.drop_index(op.f("ix_tasks_assignee_uid_is_open_due_date_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_chain_id_is_done_due_date_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_assignee_uid_is_done_due_date_id"), table_name="tasks")
     op.drop_table("tasks")

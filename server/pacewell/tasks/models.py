@@ -25,13 +25,16 @@ class TaskStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
+DONE_STATUSES = (TaskStatus.APPROVED, TaskStatus.CANCELLED)
+
+
 class Task(Base):
     __tablename__ = "tasks"
     __table_args__ = (
-        Index(None, "org_id", "is_open", "due_date", "id", postgresql_include=["status"]),
-        Index(None, "chain_id", "is_open", "due_date", "id"),
-        Index(None, "assignee_uid", "is_open", "due_date", "id"),
-        Index(None, "store_id", "is_open", "due_date", "id"),
+        Index(None, "org_id", "is_done", "due_date", "id", postgresql_include=["status"]),
+        Index(None, "chain_id", "is_done", "due_date", "id"),
+        Index(None, "assignee_uid", "is_done", "due_date", "id"),
+        Index(None, "store_id", "is_done", "due_date", "id"),
     )
 
     id: Mapped[PrimaryKey]
@@ -46,9 +49,9 @@ class Task(Base):
     due_date: Mapped[date]
     proof_required: Mapped[bool] = mapped_column(default=False)
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.NEW)
-    # A column, so that one index range holds the open tasks in due date order.
-    is_open: Mapped[bool] = mapped_column(
-        Computed("status NOT IN ('approved', 'cancelled')", persisted=True)
+    # A column, so that one index range holds the open (not done) tasks in due date order.
+    is_done: Mapped[bool] = mapped_column(
+        Computed("status IN ('approved', 'cancelled')", persisted=True)
     )
     # Set by a rejection and cleared by the next submission.
     reject_reason: Mapped[str | None]

@@ -22,3 +22,18 @@ def create_task(session, store, assignee, assigner, **fields):
         **defaults | fields,
     )
     return save_record(session, task)
+
+
+def build_task_body(store, assignee, **fields):
+    """Return a `POST /tasks` body for `store`. `assignee` is an `ApiClient`."""
+    return {
+        "storeIds": [str(store.id)],
+        "title": "Spring window display",
+        "type": "display",
+        "assigneeUid": assignee.uid,
+        "dueDate": "2099-03-31",
+    } | fields
+
+
+def post_status(client, task, status, **fields):
+    return client.post(f"/tasks/{task.id}/status", json={"status": status} | fields)
