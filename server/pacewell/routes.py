@@ -7,9 +7,12 @@ from pacewell.attachments.router import router as attachment_router
 from pacewell.auth.router import router as auth_router
 from pacewell.chains.chain_router import router as chain_router
 from pacewell.chains.store_router import router as store_router
+from pacewell.dashboard.router import router as dashboard_router
 from pacewell.members.contact_router import router as contact_router
 from pacewell.members.profile_router import router as profile_router
 from pacewell.organisations.router import router as organisation_router
+from pacewell.plans.router import router as plan_router
+from pacewell.sales.router import router as sales_router
 from pacewell.tasks.router import router as task_router
 
 ROUTERS: list[APIRouter] = [
@@ -20,6 +23,9 @@ ROUTERS: list[APIRouter] = [
     organisation_router,
     chain_router,
     store_router,
+    plan_router,
+    sales_router,
+    dashboard_router,
     task_router,
     attachment_router,
 ]

@@ -1,8 +1,9 @@
 import datetime
 from decimal import Decimal
+from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pacewell.models import Base, CreatedAt, PrimaryKey
@@ -15,7 +16,8 @@ class SalesEntry(Base):
     __table_args__ = (
         CheckConstraint("value >= 0", name="value_not_negative"),
         Index(None, "plan_id", "date", "created_at", "id"),
-        Index(None, "store_id", "plan_id", "date"),
+        Index(None, "store_id", "date", "plan_id"),
+        Index(None, "import_id", postgresql_where=text("import_id IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]
@@ -24,7 +26,34 @@ class SalesEntry(Base):
     date: Mapped[datetime.date]
     value: Mapped[Decimal]
     entered_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+    # The spreadsheet upload that added the entry; null for a typed one.
+    import_id: Mapped[UUID | None]
     is_voided: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[CreatedAt]
+
+
+class RevisionAction(StrEnum):
+    CORRECTED = "corrected"
+    VOIDED = "voided"
+    # Voided by an upload that has figures for the same store and day.
+    REPLACED = "replaced"
+    # Counted again, because the upload that replaced it was undone.
+    RESTORED = "restored"
+
+
+class EntryRevision(Base):
+    """One change to an entry. `id` orders an entry's revisions."""
+
+    __tablename__ = "sales_entry_revisions"
+    __table_args__ = (Index(None, "import_id", postgresql_where=text("import_id IS NOT NULL")),)
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    entry_id: Mapped[UUID] = mapped_column(ForeignKey("sales_entries.id"), index=True)
+    action: Mapped[RevisionAction]
+    previous_value: Mapped[Decimal]
+    changed_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+    # The upload whose commit or undo made the change; null for a change by hand.
+    import_id: Mapped[UUID | None]
     created_at: Mapped[CreatedAt]
 
 
@@ -48,3 +77,5 @@ class StoreTotal(Base):
     store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"), primary_key=True)
     value_sum: Mapped[Decimal]
     entry_count: Mapped[int]
+    # Can lie in the future.
+    last_entry_date: Mapped[datetime.date]

@@ -1,0 +1,14 @@
+from datetime import date
+
+from pydantic import Field
+
+from pacewell.plans.schemas import PlanOut
+from pacewell.schemas import ApiModel
+
+
+class DashboardOut(ApiModel):
+    today: date
+    has_chains: bool
+    plans: list[PlanOut] = Field(description="At most 200 active plans, furthest behind first")
+    active_plan_count: int
+    on_track_plan_count: int
