@@ -27,7 +27,7 @@ def build_sibling_url(database_url: str, database_name: str) -> str:
 def prepare_database(database_url: str) -> None:
     """Create the database if it is missing, then migrate it."""
     name = str(make_url(database_url).database)
-    with _connect_to_server(database_url) as connection:
+    with connect_to_server(database_url) as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
     migrate_database(database_url)
@@ -43,9 +43,9 @@ def create_temporary_database() -> Iterator[str]:
         yield database_url
     finally:
         statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(sql.Identifier(name))
-        with _connect_to_server(database_url) as connection:
+        with connect_to_server(database_url) as connection:
             connection.execute(statement)
 
 
-def _connect_to_server(database_url: str) -> psycopg.Connection:
+def connect_to_server(database_url: str) -> psycopg.Connection:
     return psycopg.connect(build_sibling_url(database_url, "postgres"), autocommit=True)

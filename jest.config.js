@@ -1,0 +1,25 @@
+// These packages publish ES modules or untranspiled source.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  'd3-[^/]+',
+  'immer',
+  'internmap',
+  'react-error-boundary',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['**/*.test.js'],
+  testTimeout: 60000,
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/removeIntlFeatures.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/setUpJest.js'],
+  transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+};
