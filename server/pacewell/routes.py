@@ -10,6 +10,7 @@ from pacewell.chains.store_router import router as store_router
 from pacewell.dashboard.router import router as dashboard_router
 from pacewell.members.contact_router import router as contact_router
 from pacewell.members.profile_router import router as profile_router
+from pacewell.messages.router import router as message_router
 from pacewell.organisations.router import router as organisation_router
 from pacewell.plans.router import router as plan_router
 from pacewell.sales.router import router as sales_router
@@ -28,4 +29,5 @@ ROUTERS: list[APIRouter] = [
     dashboard_router,
     task_router,
     attachment_router,
+    message_router,
 ]

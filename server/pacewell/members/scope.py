@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import ColumnElement, Select, or_, select
 from sqlalchemy.orm import Session, contains_eager
 
 from pacewell.auth.caller import Caller
@@ -10,16 +10,19 @@ from pacewell.errors import NotFoundError
 from pacewell.members.models import SUPPLIER_ROLES, Member, User
 
 
-def select_members(caller: Caller) -> Select[Member]:
-    """Select active members, joined to `User`. Chain roles see supplier staff and their chain."""
-    statement = (
-        select(Member).join(Member.user).where(Member.org_id == caller.org_id, Member.active)
+def build_member_scope(caller: Caller) -> ColumnElement[bool]:
+    """Match current and former members. Chain roles see supplier staff and their own chain."""
+    is_in_organisation = Member.org_id == caller.org_id
+    if caller.is_supplier_staff:
+        return is_in_organisation
+    return is_in_organisation & or_(
+        Member.role.in_(SUPPLIER_ROLES), Member.chain_id == caller.chain_id
     )
-    if not caller.is_supplier_staff:
-        statement = statement.where(
-            or_(Member.role.in_(SUPPLIER_ROLES), Member.chain_id == caller.chain_id)
-        )
-    return statement
+
+
+def select_members(caller: Caller) -> Select[Member]:
+    """Select the active members in scope, joined to `User`."""
+    return select(Member).join(Member.user).where(build_member_scope(caller), Member.active)
 
 
 def select_contacts(caller: Caller) -> Select[Member]:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import ColumnElement, Select, or_, select
 from sqlalchemy.orm import Session
 
 from pacewell.auth.caller import Caller
@@ -11,15 +11,17 @@ from pacewell.members.models import Role
 from pacewell.tasks.models import Task
 
 
-def select_tasks(caller: Caller) -> Select[Task]:
-    statement = select(Task).where(Task.org_id == caller.org_id)
+def build_task_scope(caller: Caller) -> ColumnElement[bool]:
+    condition = Task.org_id == caller.org_id
     if not caller.is_supplier_staff:
-        statement = statement.where(Task.chain_id == caller.chain_id)
+        condition &= Task.chain_id == caller.chain_id
     if caller.role == Role.STORE_EMPLOYEE:
-        statement = statement.where(
-            or_(Task.assignee_uid == caller.member_id, Task.store_id.in_(caller.store_ids))
-        )
-    return statement
+        condition &= or_(Task.assignee_uid == caller.member_id, Task.store_id.in_(caller.store_ids))
+    return condition
+
+
+def select_tasks(caller: Caller) -> Select[Task]:
+    return select(Task).where(build_task_scope(caller))
 
 
 def get_task(session: Session, caller: Caller, task_id: UUID) -> Task:
