@@ -12,3 +12,4 @@ class DashboardOut(ApiModel):
     plans: list[PlanOut] = Field(description="At most 200 active plans, furthest behind first")
     active_plan_count: int
     on_track_plan_count: int
+    unread_message_count: int

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 from pacewell.auth.caller import Caller
 from pacewell.chains.scope import select_chains
 from pacewell.dashboard.schemas import DashboardOut
+from pacewell.messages.read_state import count_unread_messages
 from pacewell.plans.models import PlanStatus, build_status_expression
 from pacewell.plans.progress import ProgressStatus
 from pacewell.plans.reads import build_plan_out, select_plan_rows
@@ -26,6 +27,7 @@ def read_dashboard(session: Session, caller: Caller) -> DashboardOut:
         plans=plans[:MAX_PLAN_COUNT],
         active_plan_count=len(plans),
         on_track_plan_count=sum(plan.is_on_track for plan in plans),
+        unread_message_count=count_unread_messages(session, caller),
     )
 
 

@@ -58,3 +58,9 @@ def test_sending_does_not_mark_earlier_messages_read(manager, employee, direct_i
 
 def test_receipt_for_a_task_without_comments_is_accepted(employee, task):
     assert employee.post(f"/conversations/{task.id}/read").status_code == 204
+
+
+def test_dashboard_shows_the_unread_count(manager, employee, direct_id):
+    send_message(manager, direct_id)
+
+    assert employee.get("/dashboard").json()["unreadMessageCount"] == 1
