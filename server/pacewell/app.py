@@ -12,8 +12,11 @@ from pacewell.auth.code_store import CodeStore
 from pacewell.config import Settings
 from pacewell.database import create_database_engine
 from pacewell.error_handlers import ERROR_RESPONSES, add_error_handlers
+from pacewell.events.hub import EventHub
+from pacewell.events.listener import listen_for_changes
 from pacewell.jobs import create_scheduler
 from pacewell.mail import Mailer
+from pacewell.middleware.body_limit import BodyLimitMiddleware
 from pacewell.routes import ROUTERS
 
 
@@ -22,12 +25,16 @@ def create_app(
 ) -> FastAPI:
     engine = create_database_engine(settings)
     session_factory = sessionmaker(engine, expire_on_commit=False)
+    event_hub = EventHub()
 
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         scheduler = create_scheduler(session_factory)
         scheduler.start(paused=not runs_jobs)
-        yield
+        async with anyio.create_task_group() as task_group:
+            task_group.start_soon(listen_for_changes, settings.database_url, event_hub)
+            yield
+            task_group.cancel_scope.cancel()
         scheduler.shutdown()
         engine.dispose()
 
@@ -45,7 +52,10 @@ def create_app(
     app.state.code_store = code_store
     app.state.session_factory = session_factory
     app.state.connection_semaphore = anyio.Semaphore(settings.database_pool_size)
+    app.state.mail_semaphore = anyio.Semaphore(max(1, settings.database_pool_size // 3))
+    app.state.event_hub = event_hub
 
+    app.add_middleware(BodyLimitMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -1,23 +1,38 @@
 """The engine, and the one transaction of each request."""
 
 from collections.abc import AsyncIterator, Iterator
-from typing import Annotated
+from typing import Annotated, Any
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy import URL, Engine, create_engine, func, make_url, select
 from sqlalchemy.orm import Session
 
+from pacewell.concurrency import hold_semaphore
 from pacewell.config import Settings
+from pacewell.errors import ServerUnavailableError
 
 LOCK_TIMEOUT_MS = 5000
-CONNECT_TIMEOUT_SECONDS = 5
+RESERVATION_TIMEOUT_SECONDS = 10
+# libpq options. The TCP timeouts detect a server that disappears without closing the connection.
+CONNECTION_OPTIONS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 30_000,
+}
 # Connections beyond the pool, for work outside a request, such as scheduled jobs.
 BACKGROUND_CONNECTION_COUNT = 4
 
 
 def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def build_libpq_url(database_url: str) -> str:
+    """Return `database_url` without a driver name, for psycopg and PostgreSQL's own tools."""
+    return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
 
 
 def create_database_engine(settings: Settings) -> Engine:
@@ -27,7 +42,7 @@ def create_database_engine(settings: Settings) -> Engine:
         max_overflow=BACKGROUND_CONNECTION_COUNT,
         hide_parameters=True,
         connect_args={
-            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            **CONNECTION_OPTIONS,
             "options": f"-c lock_timeout={LOCK_TIMEOUT_MS} -c timezone=UTC -c jit=off",
         },
     )
@@ -44,7 +59,8 @@ async def reserve_connection(connection: HTTPConnection) -> AsyncIterator[None]:
     Otherwise every thread can block on the pool while the requests that hold its
     connections wait for a thread.
     """
-    async with connection.app.state.connection_semaphore:
+    semaphore = connection.app.state.connection_semaphore
+    async with hold_semaphore(semaphore, RESERVATION_TIMEOUT_SECONDS, ServerUnavailableError):
         yield
 
 

@@ -12,7 +12,8 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
-from pacewell.errors import ApiError, RuleViolationError, UnavailableError
+from pacewell.errors import ApiError, RuleViolationError, ServerUnavailableError, TooLargeError
+from pacewell.middleware.body_limit import BodyTooLargeError
 from pacewell.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
@@ -52,6 +53,13 @@ def add_error_handlers(app: FastAPI) -> None:
         message = f"Check {field}: {first_error['msg'].removeprefix('Value error, ')}."
         return build_error_response(RuleViolationError("invalid_request", message, field=field))
 
+    @app.exception_handler(BodyTooLargeError)
+    async def handle_oversized_body(_request: Request, error: BodyTooLargeError) -> JSONResponse:
+        message = f"This is too large to send. The limit is {error.max_bytes // 2**20} MB."
+        return build_error_response(
+            TooLargeError("request_too_large", message, max_bytes=error.max_bytes)
+        )
+
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
         code = HTTPStatus(error.status_code).name.lower()
@@ -61,8 +69,7 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(OperationalError)
     async def handle_database_outage(_request: Request, error: OperationalError) -> JSONResponse:
         logger.warning("Database operation failed: %s", type(error.orig).__name__)
-        message = "The server is busy. Try again in a moment."
-        return build_error_response(UnavailableError("server_unavailable", message))
+        return build_error_response(ServerUnavailableError())
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:

@@ -72,6 +72,19 @@ class UnavailableError(ApiError):
     status_code = HTTPStatus.SERVICE_UNAVAILABLE
 
 
+class ServerUnavailableError(UnavailableError):
+    """The database is unreachable, or a wait for a lock or a connection timed out."""
+
+    def __init__(self) -> None:
+        super().__init__("server_unavailable", "The server is busy. Try again in a moment.")
+
+
+class MailUnavailableError(UnavailableError):
+    def __init__(self) -> None:
+        message = "We couldn't send the e-mail. Try again in a few minutes."
+        super().__init__("mail_unavailable", message)
+
+
 class IdReusedError(ConflictError):
     """A client-generated id belongs to a different write. Reveals nothing about that write."""
 

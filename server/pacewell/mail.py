@@ -11,9 +11,9 @@ from typing import Protocol
 import aiosmtplib
 
 from pacewell.config import SmtpSettings
-from pacewell.errors import UnavailableError
+from pacewell.errors import MailUnavailableError
 
-SMTP_TIMEOUT_SECONDS = 10
+SMTP_TIMEOUT_SECONDS = 9
 
 logger = logging.getLogger(__name__)
 
@@ -27,7 +27,7 @@ class Mail:
 
 class Mailer(Protocol):
     def send_mail(self, mail: Mail) -> None:
-        """Deliver `mail`, or raise `UnavailableError`."""
+        """Deliver `mail`, or raise `MailUnavailableError`."""
 
 
 class SmtpMailer:
@@ -38,16 +38,16 @@ class SmtpMailer:
         self._tls_context = ssl.create_default_context(cafile=settings.smtp_ca_file)
 
     def send_mail(self, mail: Mail) -> None:
+        delivery = self._send_message(self._build_message(mail))
         try:
-            asyncio.run(self._send_message(self._build_message(mail)))
+            asyncio.run(asyncio.wait_for(delivery, SMTP_TIMEOUT_SECONDS))
         except (aiosmtplib.SMTPException, OSError) as error:
             logger.warning("SMTP delivery failed: %s", type(error).__name__)
-            message = "We couldn't send the e-mail. Try again in a few minutes."
-            raise UnavailableError("mail_unavailable", message) from error
+            raise MailUnavailableError from error
 
     def _build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()
-        message["From"] = self._settings.mail_from
+        message["From"] = str(self._settings.mail_from)
         message["To"] = mail.recipient
         message["Subject"] = " ".join(mail.subject.split())
         message["Date"] = formatdate()
@@ -66,5 +66,4 @@ class SmtpMailer:
             use_tls=settings.smtp_security == "tls",
             start_tls=settings.smtp_security == "starttls",
             tls_context=self._tls_context,
-            timeout=SMTP_TIMEOUT_SECONDS,
         )

@@ -8,6 +8,7 @@ from pacewell.auth.router import router as auth_router
 from pacewell.chains.chain_router import router as chain_router
 from pacewell.chains.store_router import router as store_router
 from pacewell.dashboard.router import router as dashboard_router
+from pacewell.events.router import router as event_router
 from pacewell.members.contact_router import router as contact_router
 from pacewell.members.profile_router import router as profile_router
 from pacewell.messages.router import router as message_router
@@ -19,6 +20,7 @@ from pacewell.tasks.router import router as task_router
 ROUTERS: list[APIRouter] = [
     health.router,
     auth_router,
+    event_router,
     profile_router,
     contact_router,
     organisation_router,

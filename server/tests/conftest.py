@@ -9,6 +9,7 @@ from hypothesis import settings as hypothesis_settings
 
 from dev.app import build_dev_settings
 from dev.databases import create_temporary_database
+from dev.production_server import run_production_server
 from dev.stand_ins import LoggingMailer
 from pacewell.app import create_app
 from pacewell.auth.code_store import PostgresCodeStore
@@ -94,3 +95,17 @@ def coordinator(sign_in, session, organisation, chain):
 def employee(sign_in, session, organisation, chain, store):
     member = create_member(session, organisation, Role.STORE_EMPLOYEE, chain=chain, stores=[store])
     return sign_in(member)
+
+
+@pytest.fixture(scope="session")
+def server(database_url):
+    """The production entry point, as a process that serves TLS."""
+    with run_production_server(database_url) as production_server:
+        yield production_server
+
+
+@pytest.fixture(scope="session")
+def second_server(database_url):
+    """Another process of the same deployment."""
+    with run_production_server(database_url) as production_server:
+        yield production_server

@@ -7,14 +7,14 @@ from pacewell.auth.dependencies import CurrentIdentity
 from pacewell.auth.models import AuthSession
 from pacewell.auth.schemas import CodeOut, CodeRequest, CodeVerification, SignInOut
 from pacewell.database import DatabaseSession
-from pacewell.dependencies import AppMailer, AppSettings
+from pacewell.dependencies import AppMailer, AppSettings, MailReservation
 from pacewell.members.membership import find_membership
 from pacewell.members.profile_schemas import build_profile
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
-@router.post("/code")
+@router.post("/code", dependencies=[MailReservation])
 def request_code(
     request: Request,
     session: DatabaseSession,

@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, and_, delete, select
+from sqlalchemy import ColumnElement, and_, delete, select, update
 from sqlalchemy.orm import Session, joinedload
 
 from pacewell.auth.models import AuthSession
@@ -45,14 +45,14 @@ def authenticate_token(session: Session, settings: Settings, token: str) -> Iden
         select(AuthSession, User, Member)
         .join(User, User.id == AuthSession.user_id)
         .outerjoin(Member, and_(Member.user_id == User.id, Member.active))
-        .where(AuthSession.id == _decode_session_id(settings, token), build_unexpired_condition())
+        .where(AuthSession.id == decode_session_id(settings, token), build_unexpired_condition())
         .options(joinedload(Member.organisation))
     ).one_or_none()
     if row is None:
         raise UnauthorizedError
     auth_session, user, member = row
     if get_now() - auth_session.last_used_at > LAST_USED_RESOLUTION:
-        auth_session.last_used_at = get_now()
+        _record_session_use(session, auth_session.id)
     return Identity(auth_session.id, user, member)
 
 
@@ -71,11 +71,7 @@ def build_unexpired_condition() -> ColumnElement[bool]:
     )
 
 
-def _load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
-
-
-def _decode_session_id(settings: Settings, token: str) -> UUID:
+def decode_session_id(settings: Settings, token: str) -> UUID:
     try:
         claims = jwt.decode(
             token,
@@ -86,3 +82,17 @@ def _decode_session_id(settings: Settings, token: str) -> UUID:
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error
     return UUID(claims["sid"])
+
+
+def _record_session_use(session: Session, session_id: UUID) -> None:
+    # SKIP LOCKED: a phone's parallel requests must not wait for the first one to commit.
+    unlocked_row = (
+        select(AuthSession.id).where(AuthSession.id == session_id).with_for_update(skip_locked=True)
+    )
+    session.execute(
+        update(AuthSession).where(AuthSession.id.in_(unlocked_row)).values(last_used_at=get_now())
+    )
+
+
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
