@@ -40,6 +40,7 @@ class Settings(DatabaseSettings):
     sign_in_attempt_limit: PositiveInt = 5
     sign_in_hourly_limit_per_email: PositiveInt = 5
     sign_in_hourly_limit_per_ip: PositiveInt = 500
+    invite_hourly_limit_per_member: PositiveInt = 120
 
 
 class SmtpSettings(EnvironmentSettings):

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session, sessionmaker
 from pacewell.attachments.service import delete_unclaimed_attachments
 from pacewell.auth.cleanup import delete_expired_credentials
 from pacewell.clock import get_now
+from pacewell.deletion.erasure import erase_due_users
 from pacewell.plans.closing import close_expired_plans
 
 JOB_INTERVAL_MINUTES = 15
@@ -19,6 +20,7 @@ Job = Callable[[Session], None]
 JOBS: list[Job] = [
     delete_expired_credentials,
     close_expired_plans,
+    erase_due_users,
     delete_unclaimed_attachments,
 ]
 

@@ -9,7 +9,7 @@ from pacewell.auth.schemas import CodeOut, CodeRequest, CodeVerification, SignIn
 from pacewell.database import DatabaseSession
 from pacewell.dependencies import AppMailer, AppSettings, MailReservation
 from pacewell.members.membership import find_membership
-from pacewell.members.profile_schemas import build_profile
+from pacewell.members.profile_service import build_profile
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -37,7 +37,7 @@ def verify_code(
 ) -> SignInOut:
     sign_in.redeem_code(session, settings, request.app.state.code_store, body.email, body.code)
     user = sign_in.get_or_create_user(session, body.email, body.language)
-    profile = build_profile(user, find_membership(session, user))
+    profile = build_profile(session, user, find_membership(session, user))
     token = sessions.start_session(session, settings, user)
     return SignInOut(token=token, membership=profile.membership, profile=profile)
 

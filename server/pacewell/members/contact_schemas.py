@@ -13,6 +13,7 @@ class ContactFilter(PageRequest):
     store_id: UUID | None = Field(
         default=None, description="Supplier staff, and this store's coordinators and employees."
     )
+    role: Role | None = None
     exclude_supplier_staff: bool = False
     exclude_self: bool = False
 

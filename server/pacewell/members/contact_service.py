@@ -16,8 +16,13 @@ from pacewell.text_search import build_natural_key, build_search_condition
 
 
 def list_contacts(session: Session, caller: Caller, query: ContactFilter) -> Page[ContactOut]:
-    statement = select_contact_columns(select_contacts(caller), query.search)
+    statement = _select_contact_rows(caller)
     is_supplier_staff = Member.role.in_(SUPPLIER_ROLES)
+    if query.search:
+        condition = build_search_condition(query.search, User.name, User.email, Chain.name)
+        statement = statement.where(condition)
+    if query.role:
+        statement = statement.where(Member.role == query.role)
     if query.chain_id:
         chain = get_chain(session, caller, query.chain_id)
         statement = statement.where(or_(is_supplier_staff, Member.chain_id == chain.id))
@@ -38,17 +43,17 @@ def list_contacts(session: Session, caller: Caller, query: ContactFilter) -> Pag
     return Page(items=[ContactOut.model_validate(row) for row in rows], next_cursor=cursor)
 
 
-def select_contact_columns(members: Select[Member], search: str = "") -> Select[*tuple[Any, ...]]:
-    """Select the `ContactOut` fields of `members` whose name, e-mail or chain has `search`."""
-    statement = members.outerjoin(Chain, Chain.id == Member.chain_id).with_only_columns(
-        Member.id.label("uid"),
-        User.display_name.label("name"),
-        User.email,
-        User.phone,
-        Member.role,
-        Member.chain_id,
-        Chain.name.label("chain_name"),
+def _select_contact_rows(caller: Caller) -> Select[*tuple[Any, ...]]:
+    return (
+        select_contacts(caller)
+        .outerjoin(Chain, Chain.id == Member.chain_id)
+        .with_only_columns(
+            Member.id.label("uid"),
+            User.display_name.label("name"),
+            User.email,
+            User.phone,
+            Member.role,
+            Member.chain_id,
+            Chain.name.label("chain_name"),
+        )
     )
-    if search:
-        return statement.where(build_search_condition(search, User.name, User.email, Chain.name))
-    return statement

@@ -5,6 +5,7 @@ from sqlalchemy.orm import Session, joinedload
 
 from pacewell.database import acquire_advisory_lock
 from pacewell.errors import ConflictError
+from pacewell.events.changes import Change, publish_change
 from pacewell.members.models import Member, User
 
 
@@ -16,11 +17,27 @@ def find_membership(session: Session, user: User) -> Member | None:
     )
 
 
+def lock_membership(session: Session, user: User) -> None:
+    """Serialise the requests that can give `user` a membership."""
+    acquire_advisory_lock(session, f"membership:{user.id}")
+
+
 def require_no_membership(session: Session, user: User) -> None:
     """Refuse a second membership, also against a concurrent request of the same user."""
-    acquire_advisory_lock(session, f"membership:{user.id}")
+    lock_membership(session, user)
     member = find_membership(session, user)
     if member:
         name = member.organisation.name
         message = f"You already belong to {name}. An account belongs to one organisation."
         raise ConflictError("already_member", message, organisation=name)
+
+
+def publish_member_change(session: Session, member: Member) -> None:
+    change = Change(
+        resource="member",
+        id=member.id,
+        org_id=member.org_id,
+        chain_id=member.chain_id,
+        member_ids=(member.id,),
+    )
+    publish_change(session, change)

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -11,6 +11,8 @@ from pacewell.organisations.models import Organisation
 from pacewell.schemas import Language
 
 FORMER_MEMBER_NAME = "Former member"
+# Two days short of the promised 30, so that an outage of the job does not break the promise.
+ERASURE_DELAY = timedelta(days=28)
 
 
 class Role(StrEnum):
@@ -35,6 +37,10 @@ class User(Base):
     language: Mapped[Language] = mapped_column(Text, default="en")
     deletion_requested_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
+
+    @property
+    def erasure_due_at(self) -> datetime | None:
+        return self.deletion_requested_at + ERASURE_DELAY if self.deletion_requested_at else None
 
     @hybrid_property
     def display_name(self) -> str:

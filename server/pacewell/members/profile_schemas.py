@@ -1,9 +1,14 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
-from pacewell.members.models import Member, Role, User
+from pydantic import StringConstraints
+
+from pacewell.members.models import Role
 from pacewell.organisations.schemas import OrganisationOut
-from pacewell.schemas import ApiModel, Language, Name, ShortText, UpdateModel, declare_omittable
+from pacewell.schemas import ApiModel, Language, Name, UpdateModel, declare_omittable
+
+Phone = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[0-9+() .-]{5,30}$")]
 
 
 class MembershipOut(ApiModel):
@@ -17,7 +22,7 @@ class MembershipOut(ApiModel):
 
 class ProfileUpdate(UpdateModel):
     name: Name = declare_omittable()
-    phone: ShortText | None = declare_omittable()
+    phone: Phone | None = declare_omittable()
     language: Language = declare_omittable()
 
 
@@ -28,27 +33,6 @@ class ProfileOut(ApiModel):
     phone: str | None
     language: Language
     deletion_requested_at: datetime | None
+    erasure_due_at: datetime | None
+    pending_invite_count: int
     membership: MembershipOut | None
-
-
-def build_membership(member: Member) -> MembershipOut:
-    return MembershipOut(
-        uid=member.id,
-        org_id=member.org_id,
-        role=member.role,
-        chain_id=member.chain_id,
-        store_ids=member.store_ids,
-        organisation=OrganisationOut.model_validate(member.organisation),
-    )
-
-
-def build_profile(user: User, member: Member | None) -> ProfileOut:
-    return ProfileOut(
-        id=user.id,
-        email=user.email,
-        name=user.name,
-        phone=user.phone,
-        language=user.language,
-        deletion_requested_at=user.deletion_requested_at,
-        membership=build_membership(member) if member else None,
-    )
