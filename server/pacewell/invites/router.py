@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 
 from pacewell.auth.dependencies import CurrentCaller, CurrentUser
 from pacewell.database import DatabaseSession
-from pacewell.dependencies import AppMailer, AppSettings
+from pacewell.dependencies import AppMailer, AppSettings, MailReservation
 from pacewell.invites import queries, service
 from pacewell.invites.schemas import InviteCreate, InviteFilter, InviteOut
 from pacewell.members.profile_schemas import ProfileOut
@@ -24,7 +24,7 @@ def list_invites(
     return queries.list_invites(session, caller, query)
 
 
-@router.post("/invites", status_code=HTTPStatus.CREATED)
+@router.post("/invites", status_code=HTTPStatus.CREATED, dependencies=[MailReservation])
 def create_invite(
     session: DatabaseSession,
     settings: AppSettings,

@@ -1,19 +1,8 @@
-import pytest
 
 from pacewell.clock import get_now
 from pacewell.members.models import Role
 from tests.support.api_client import get_error, get_item_values
-from tests.support.factories import create_chain, create_member, create_store
-
-
-@pytest.fixture
-def other_chain(session, organisation):
-    return create_chain(session, organisation, name="Green Cross")
-
-
-@pytest.fixture
-def competitor(session, organisation, other_chain):
-    return create_member(session, organisation, Role.CHAIN_COORDINATOR, chain=other_chain)
+from tests.support.factories import create_member, create_store
 
 
 def list_uids(client, **params):
@@ -46,6 +35,10 @@ def test_filter_by_another_chain_is_not_found(coordinator, other_chain):
     response = coordinator.get("/contacts", params={"chainId": str(other_chain.id)})
 
     assert get_error(response) == (404, "not_found")
+
+
+def test_role_filter(manager, rep, coordinator):
+    assert list_uids(manager, role="rep") == {rep.uid}
 
 
 def test_caller_can_be_excluded(manager, rep):

@@ -1,0 +1,27 @@
+import pytest
+
+from pacewell.members.models import Role
+from tests.support.factories import create_chain, create_member
+from tests.support.team_factories import create_non_member
+
+
+@pytest.fixture
+def other_chain(session, organisation):
+    return create_chain(session, organisation, name="Green Cross")
+
+
+@pytest.fixture
+def competitor(session, organisation, other_chain):
+    """The `Member` record of the other chain's coordinator."""
+    return create_member(session, organisation, Role.CHAIN_COORDINATOR, chain=other_chain)
+
+
+@pytest.fixture
+def second_manager(sign_in, session, organisation):
+    return sign_in(create_member(session, organisation, Role.MANAGER))
+
+
+@pytest.fixture
+def newcomer(sign_in, session):
+    """A signed-in user with no membership."""
+    return sign_in(create_non_member(session))
