@@ -8,12 +8,12 @@ from sqlalchemy.orm import Session
 from pacewell.auth.caller import Caller
 from pacewell.messages.changes import publish_conversation_change
 from pacewell.messages.models import Message, Participant
-from pacewell.messages.scope import find_conversation, lock_conversation, select_conversations
+from pacewell.messages.scope import find_conversation, lock_conversation, select_participations
 
 
 def count_unread_messages(session: Session, caller: Caller) -> int:
     statement = (
-        select_conversations(caller)
+        select_participations(caller)
         .where(Participant.unread_count > 0)
         .with_only_columns(func.sum(Participant.unread_count))
     )

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, and_, or_, select
+from sqlalchemy import ColumnElement, Select, and_, or_, select
 from sqlalchemy.orm import Session
 
 from pacewell.auth.caller import Caller
@@ -27,7 +27,17 @@ def select_conversations(caller: Caller) -> Select[Conversation]:
         .outerjoin(Participant, is_own_participant)
         .outerjoin(Task, Task.id == Conversation.task_id)
         .outerjoin(Member, Member.id == Participant.peer_id)
-        .where(or_(build_task_scope(caller), build_member_scope(caller)))
+        .where(_build_conversation_scope(caller))
+    )
+
+
+def select_participations(caller: Caller) -> Select[Participant]:
+    """Select the caller's `Participant` rows in scope, without reading `Conversation`."""
+    return (
+        select(Participant)
+        .outerjoin(Task, Task.id == Participant.conversation_id)
+        .outerjoin(Member, Member.id == Participant.peer_id)
+        .where(Participant.member_id == caller.member_id, _build_conversation_scope(caller))
     )
 
 
@@ -54,3 +64,7 @@ def lock_conversation(session: Session, caller: Caller, conversation_id: UUID) -
     if conversation is None:
         raise NotFoundError("conversation")
     return conversation
+
+
+def _build_conversation_scope(caller: Caller) -> ColumnElement[bool]:
+    return or_(build_task_scope(caller), build_member_scope(caller))
