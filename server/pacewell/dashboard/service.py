@@ -11,6 +11,8 @@ from pacewell.plans.models import PlanStatus, build_status_expression
 from pacewell.plans.progress import ProgressStatus
 from pacewell.plans.reads import build_plan_out, select_plan_rows
 from pacewell.plans.schemas import PlanOut
+from pacewell.tasks.queries import count_tasks
+from pacewell.tasks.schemas import TaskCountFilter
 
 MAX_PLAN_COUNT = 200
 
@@ -21,12 +23,15 @@ def read_dashboard(session: Session, caller: Caller) -> DashboardOut:
         select_plan_rows(caller, today).where(build_status_expression(today) == PlanStatus.ACTIVE)
     ).all()
     plans = sorted((build_plan_out(row, today) for row in rows), key=_build_urgency_key)
+    task_counts = count_tasks(session, caller, TaskCountFilter())
     return DashboardOut(
         today=today,
         has_chains=bool(plans or session.scalar(select(select_chains(caller).exists()))),
         plans=plans[:MAX_PLAN_COUNT],
         active_plan_count=len(plans),
         on_track_plan_count=sum(plan.is_on_track for plan in plans),
+        open_task_count=task_counts.open_count,
+        overdue_task_count=task_counts.overdue_count,
         unread_message_count=count_unread_messages(session, caller),
     )
 

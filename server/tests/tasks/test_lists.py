@@ -112,6 +112,16 @@ def test_counts(add_task, manager):
     assert counts == {"openCount": 3, "overdueCount": 1, "toReviewCount": 2}
 
 
+def test_dashboard_counts_only_the_tasks_in_scope(session, add_task, chain, employee, rep):
+    add_task()
+    add_task(due_date=PAST_DATE)
+    add_task(due_date=PAST_DATE, store=create_store(session, chain), assignee=rep.member)
+
+    dashboard = employee.get("/dashboard").json()
+
+    assert (dashboard["openTaskCount"], dashboard["overdueTaskCount"]) == (2, 1)
+
+
 @pytest.mark.parametrize(
     ("time_zone", "instant", "is_overdue"),
     [
