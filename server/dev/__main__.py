@@ -10,6 +10,7 @@ from contextlib import nullcontext
 import uvicorn
 
 from dev.databases import create_temporary_database, get_database_url, prepare_database
+from dev.demo import add_demo_data
 
 
 def serve_api() -> None:
@@ -27,6 +28,7 @@ def serve_api() -> None:
     with database as database_url:
         os.environ["DATABASE_URL"] = database_url
         prepare_database(database_url)
+        add_demo_data(database_url)
         port = int(os.environ.get("API_PORT", "8000"))
         uvicorn.run("dev.app:create_dev_app", factory=True, host="127.0.0.1", port=port)
 

@@ -1,0 +1,26 @@
+"""A demo supplier, dated relative to today. Its members are those of dev/accounts.json."""
+
+from collections.abc import Callable
+
+from sqlalchemy import NullPool, create_engine
+from sqlalchemy.orm import Session
+
+from dev.demo.plans import add_plans
+from dev.demo.tenant import DemoTenant, create_tenant, has_demo_tenant
+from pacewell.database import build_engine_url
+
+# One step for each feature, run in order.
+DEMO_STEPS: list[Callable[[Session, DemoTenant], None]] = [
+    add_plans,
+]
+
+
+def add_demo_data(database_url: str) -> None:
+    """Add the demo supplier in one transaction, unless the database already has it."""
+    engine = create_engine(build_engine_url(database_url), poolclass=NullPool)
+    with Session(engine) as session, session.begin():
+        if has_demo_tenant(session):
+            return
+        tenant = create_tenant(session)
+        for add_records in DEMO_STEPS:
+            add_records(session, tenant)
