@@ -6,12 +6,14 @@ from sqlalchemy import NullPool, create_engine
 from sqlalchemy.orm import Session
 
 from dev.demo.plans import add_plans
+from dev.demo.tasks import add_tasks
 from dev.demo.tenant import DemoTenant, create_tenant, has_demo_tenant
 from pacewell.database import build_engine_url
 
 # One step for each feature, run in order.
 DEMO_STEPS: list[Callable[[Session, DemoTenant], None]] = [
     add_plans,
+    add_tasks,
 ]
 
 
