@@ -1,4 +1,3 @@
-
 from pacewell.clock import get_now
 from pacewell.members.models import Role
 from tests.support.api_client import get_error, get_item_values
