@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from dev.demo.plans import add_plans
 from dev.demo.tasks import add_tasks
+from dev.demo.team import add_team
 from dev.demo.tenant import DemoTenant, create_tenant, has_demo_tenant
 from pacewell.database import build_engine_url
 
@@ -14,6 +15,7 @@ from pacewell.database import build_engine_url
 DEMO_STEPS: list[Callable[[Session, DemoTenant], None]] = [
     add_plans,
     add_tasks,
+    add_team,
 ]
 
 
