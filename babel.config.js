@@ -1,3 +1,11 @@
-module.exports = {
+module.exports = api => ({
   presets: ['module:@react-native/babel-preset'],
-};
+  plugins: [
+    [
+      'module:react-native-dotenv',
+      // The allowlist keeps the server's secrets in .env out of the app.
+      // A release bundle fails to build without API_URL.
+      { allowlist: ['API_URL'], allowUndefined: !api.env('production'), quiet: true },
+    ],
+  ],
+});

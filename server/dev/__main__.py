@@ -1,4 +1,4 @@
-"""Prepares the database, then serves the development API on loopback."""
+"""Prepares the database, then serves the development API, on loopback by default."""
 
 import argparse
 import logging
@@ -29,8 +29,9 @@ def serve_api() -> None:
         os.environ["DATABASE_URL"] = database_url
         prepare_database(database_url)
         add_demo_data(database_url)
+        host = os.environ.get("API_HOST", "127.0.0.1")
         port = int(os.environ.get("API_PORT", "8000"))
-        uvicorn.run("dev.app:create_dev_app", factory=True, host="127.0.0.1", port=port)
+        uvicorn.run("dev.app:create_dev_app", factory=True, host=host, port=port)
 
 
 serve_api()
