@@ -1,6 +1,8 @@
 // These packages publish ES modules or untranspiled source.
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native[^/]*',
+  '@bam.tech',
+  '@dr.pogodin',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',

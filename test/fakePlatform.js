@@ -51,7 +51,7 @@ function createFakeNetwork() {
 }
 
 /** Type a date into the field with test id `date-picker`, then press `confirmLabel`. */
-function FakeDatePicker({ value, title, confirmLabel, cancelLabel, onChange, onDismiss }) {
+const FakeDatePicker = ({ value, title, confirmLabel, cancelLabel, onChange, onDismiss }) => {
   const [selectedDate, setSelectedDate] = useState(value);
 
   return (
@@ -66,7 +66,7 @@ function FakeDatePicker({ value, title, confirmLabel, cancelLabel, onChange, onD
       <Button title={confirmLabel} onPress={() => onChange(selectedDate)} />
     </View>
   );
-}
+};
 
 function createFakePicker(files) {
   const results = [];

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
+import { TOUCH_TARGET_SIZE, colors, fonts, radius, spacing } from '../../src/globalStyles';
 import { DatePickerSheet } from '../../src/platform/DatePickerSheet';
 
-export function DatePicker({ value, title, confirmLabel, cancelLabel, onChange, onDismiss }) {
+export const DatePicker = ({ value, title, confirmLabel, cancelLabel, onChange, onDismiss }) => {
   const [selectedDate, setSelectedDate] = useState(value);
 
   return (
@@ -23,8 +24,16 @@ export function DatePicker({ value, title, confirmLabel, cancelLabel, onChange, 
       />
     </DatePickerSheet>
   );
-}
+};
 
 const inputStyle = {
   alignSelf: 'stretch',
+  height: TOUCH_TARGET_SIZE,
+  marginInline: spacing.gutter,
+  paddingInline: spacing.md,
+  border: `1px solid ${colors.inputOutline}`,
+  borderRadius: radius.control,
+  color: colors.text,
+  fontFamily: fonts.regular,
+  fontSize: 16,
 };

@@ -1,18 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import moment from 'moment';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { colors } from '../globalStyles';
 import { DatePickerSheet } from './DatePickerSheet';
+import { toDateString, toLocalNoon } from './pickerDates';
 
-const DATE_FORMAT = 'YYYY-MM-DD';
-
-// The system pickers work in local time. Noon exists on every day, whatever daylight saving does.
-const toLocalNoon = date => moment(date, DATE_FORMAT).hour(12).toDate();
-const toDateString = localDate => moment(localDate).format(DATE_FORMAT);
-
-function AndroidDatePicker({ value, confirmLabel, cancelLabel, onChange, onDismiss }) {
+const AndroidDatePicker = ({ value, confirmLabel, cancelLabel, onChange, onDismiss }) => {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',
@@ -33,9 +27,17 @@ function AndroidDatePicker({ value, confirmLabel, cancelLabel, onChange, onDismi
   }, []);
 
   return null;
-}
+};
 
-function IosDatePicker({ value, language, title, confirmLabel, cancelLabel, onChange, onDismiss }) {
+const IosDatePicker = ({
+  value,
+  language,
+  title,
+  confirmLabel,
+  cancelLabel,
+  onChange,
+  onDismiss,
+}) => {
   const [selectedDate, setSelectedDate] = useState(() => toLocalNoon(value));
 
   return (
@@ -56,6 +58,7 @@ function IosDatePicker({ value, language, title, confirmLabel, cancelLabel, onCh
       />
     </DatePickerSheet>
   );
-}
+};
 
-export const DatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
+export const DatePicker = props =>
+  Platform.OS === 'android' ? <AndroidDatePicker {...props} /> : <IosDatePicker {...props} />;

@@ -2,17 +2,17 @@ import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
 import { Button } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors } from '../globalStyles';
+import { TOUCH_TARGET_SIZE, colors, radius, spacing, typography } from '../globalStyles';
 
 /** The bottom sheet around a date control that has no buttons of its own. */
-export function DatePickerSheet({
+export const DatePickerSheet = ({
   title,
   confirmLabel,
   cancelLabel,
   onConfirm,
   onDismiss,
   children,
-}) {
+}) => {
   const insets = useSafeAreaInsets();
 
   return (
@@ -23,7 +23,7 @@ export function DatePickerSheet({
         focusable={false}
         onPress={onDismiss}
       />
-      <View style={[styles.sheet, { paddingBottom: insets.bottom + 16 }]}>
+      <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
         <Text role="heading" style={styles.title}>
           {title}
         </Text>
@@ -49,21 +49,21 @@ export function DatePickerSheet({
       </View>
     </Modal>
   );
-}
+};
 
 const styles = StyleSheet.create({
-  backdrop: { backgroundColor: 'rgba(34, 40, 47, 0.4)' },
+  backdrop: { backgroundColor: colors.backdrop },
   sheet: {
     marginTop: 'auto',
-    paddingTop: 16,
-    gap: 12,
+    paddingTop: spacing.lg,
+    gap: spacing.md,
     backgroundColor: colors.surface,
-    borderTopLeftRadius: 10,
-    borderTopRightRadius: 10,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
   },
-  title: { paddingHorizontal: 16, fontSize: 20 },
+  title: { ...typography.title, color: colors.text, paddingHorizontal: spacing.gutter },
   control: { alignItems: 'center' },
-  actions: { flexDirection: 'row', gap: 8, paddingHorizontal: 16 },
-  button: { flex: 1, borderRadius: 8 },
-  buttonContent: { minHeight: 48 },
+  actions: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  button: { flex: 1, borderRadius: radius.control },
+  buttonContent: { minHeight: TOUCH_TARGET_SIZE },
 });
