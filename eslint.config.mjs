@@ -3,7 +3,7 @@ import prettier from 'eslint-config-prettier';
 import globals from 'globals';
 
 const TEST_FILES = ['**/*.test.js', 'test/**'];
-const TOOLING_FILES = ['dev/**', '*.config.{js,mjs}'];
+const TOOLING_FILES = ['.husky/*.mjs', 'dev/**', '*.config.{js,mjs}'];
 
 export default [
   { ignores: ['android', 'build', 'ios', 'server', 'test-results', 'src/api/schema.d.ts'] },
