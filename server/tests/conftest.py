@@ -3,6 +3,8 @@
 Each test works in an organisation of its own, so none needs the tables emptied.
 """
 
+from datetime import UTC, datetime
+
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
@@ -109,3 +111,10 @@ def second_server(database_url):
     """Another process of the same deployment."""
     with run_production_server(database_url) as production_server:
         yield production_server
+
+
+@pytest.fixture
+def march_clock(time_machine):
+    """Move to 18 March 2027, day 18 of a `create_plan` plan. Request it before any sign-in."""
+    time_machine.move_to(datetime(2027, 3, 18, 12, tzinfo=UTC))
+    return time_machine

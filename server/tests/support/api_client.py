@@ -31,3 +31,14 @@ def get_error(response):
 def get_item_values(response, field):
     """Return `field` of each item in a list response."""
     return [item[field] for item in response.json()["items"]]
+
+
+def fetch_all_items(api_client, url, **params):
+    """Return the items of every page of the list at `url`."""
+    items = []
+    while True:
+        page = api_client.get(url, params=params).json()
+        items += page["items"]
+        if page["nextCursor"] is None:
+            return items
+        params["cursor"] = page["nextCursor"]

@@ -1,0 +1,52 @@
+from datetime import date
+
+import pytest
+
+from pacewell.plans.models import PlanStatus
+from tests.support.factories import create_chain, create_store
+from tests.support.plan_factories import add_entry, create_plan
+
+pytestmark = pytest.mark.usefixtures("march_clock")
+
+
+def fetch_plan_values(api_client, field):
+    return [plan[field] for plan in api_client.get("/dashboard").json()["plans"]]
+
+
+def test_new_organisation_has_no_chains_and_no_plans(manager):
+    dashboard = manager.get("/dashboard").json()
+
+    assert (dashboard["hasChains"], dashboard["plans"]) == (False, [])
+
+
+def test_plans_furthest_behind_come_first(session, manager, chain, store):
+    create_plan(session, chain, product="Upcoming", start_date=date(2027, 3, 25))
+    for product, target, actual in [("Ahead", 100, 90), ("Close", 9000, 5000), ("Far", 100, 10)]:
+        add_entry(
+            manager, create_plan(session, chain, product=product, target=target), store, actual
+        )
+
+    assert fetch_plan_values(manager, "product") == ["Far", "Close", "Ahead", "Upcoming"]
+
+
+def test_only_active_plans_are_counted(session, manager, chain, store):
+    add_entry(manager, create_plan(session, chain), store, 900)
+    create_plan(session, chain)
+    create_plan(session, chain, status=PlanStatus.DRAFT)
+    create_plan(session, chain, end_date=date(2027, 3, 17))
+
+    dashboard = manager.get("/dashboard").json()
+
+    assert (dashboard["onTrackPlanCount"], dashboard["activePlanCount"]) == (1, 2)
+
+
+def test_coordinator_sees_only_their_chain(
+    session, manager, coordinator, organisation, chain, store
+):
+    other_chain = create_chain(session, organisation)
+    other_plan = create_plan(session, other_chain)
+    add_entry(manager, create_plan(session, chain), store, 100)
+    add_entry(manager, other_plan, create_store(session, other_chain), 900)
+
+    assert fetch_plan_values(coordinator, "actual") == [100]
+    assert coordinator.get(f"/plans/{other_plan.id}").status_code == 404

@@ -1,0 +1,16 @@
+from sqlalchemy import event
+
+
+def count_queries(session, action):
+    """Return the number of statements that `action` runs on the engine of `session`."""
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_details):
+        statements.append(statement)
+
+    event.listen(session.bind, "before_cursor_execute", record_statement)
+    try:
+        action()
+    finally:
+        event.remove(session.bind, "before_cursor_execute", record_statement)
+    return len(statements)
