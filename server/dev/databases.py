@@ -42,9 +42,13 @@ def create_temporary_database() -> Iterator[str]:
         prepare_database(database_url)
         yield database_url
     finally:
-        statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(sql.Identifier(name))
-        with connect_to_server(database_url) as connection:
-            connection.execute(statement)
+        drop_database(database_url)
+
+
+def drop_database(database_url: str) -> None:
+    name = sql.Identifier(str(make_url(database_url).database))
+    with connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
 
 
 def connect_to_server(database_url: str) -> psycopg.Connection:
