@@ -5,6 +5,7 @@ from collections.abc import Callable
 from sqlalchemy import NullPool, create_engine
 from sqlalchemy.orm import Session
 
+from dev.demo.messages import add_messages
 from dev.demo.plans import add_plans
 from dev.demo.tasks import add_tasks
 from dev.demo.team import add_team
@@ -15,6 +16,7 @@ from pacewell.database import build_engine_url
 DEMO_STEPS: list[Callable[[Session, DemoTenant], None]] = [
     add_plans,
     add_tasks,
+    add_messages,
     add_team,
 ]
 
