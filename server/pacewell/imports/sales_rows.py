@@ -1,0 +1,152 @@
+"""Sums a sales file's rows into one figure per store and day."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from datetime import date
+from decimal import ROUND_HALF_UP, Decimal
+from functools import cache
+from uuid import UUID
+
+from pacewell.imports.row_report import (
+    IgnoreReason,
+    RowError,
+    RowReport,
+    build_cell_error,
+    contains_total_label,
+    is_total_label,
+)
+from pacewell.imports.sales_schemas import SalesReading
+from pacewell.imports.spreadsheet.cells import Cell, format_cell
+from pacewell.imports.spreadsheet.dates import parse_date
+from pacewell.imports.spreadsheet.numbers import parse_number
+from pacewell.imports.spreadsheet.table import Record
+from pacewell.imports.store_index import StoreIndex
+from pacewell.plans.models import Metric
+
+MAX_VALUE = Decimal("1e12")
+
+StoreDay = tuple[UUID, date]
+Figures = dict[StoreDay, Decimal]
+
+
+@dataclass(frozen=True)
+class PlanRules:
+    """The fields of a plan that decide how a file is read."""
+
+    chain_id: UUID
+    store_id: UUID | None
+    metric: Metric
+    start_date: date
+    end_date: date
+    # The step to which a figure is rounded, such as 0.01.
+    quantum: Decimal
+
+
+class SalesRowReader:
+    def __init__(
+        self, plan: PlanRules, stores: StoreIndex, reading: SalesReading, report: RowReport
+    ) -> None:
+        self._plan = plan
+        self._stores = stores
+        self._reading = reading
+        self._report = report
+        # With one product, or all of them, a row that names none can only belong to the plan.
+        self._requires_product = not all(product.is_included for product in reading.products)
+
+    def read_figures(self, records: list[Record]) -> Figures:
+        """Return the valid figures, and account for each record in the report."""
+        # A file repeats a few stores and dates on many rows.
+        read_store, read_date = cache(self._read_store), cache(self._read_date)
+        read_value = cache(self._read_value)
+        values_by_row: dict[StoreDay, dict[int, Decimal]] = defaultdict(dict)
+        incomplete_keys: set[StoreDay] = set()
+
+        for record in records:
+            store_cell, date_cell, value_cell, _ = record.cells
+            store_id, day = read_store(store_cell), read_date(date_cell)
+            value = self._check_shape(record) or read_value(value_cell)
+            if isinstance(store_id, UUID) and isinstance(day, date):
+                if isinstance(value, Decimal):
+                    values_by_row[store_id, day][record.number] = value
+                else:
+                    incomplete_keys.add((store_id, day))
+                    self._report.errors[record.number] = value
+            elif reason := self._find_ignore_reason(record, is_last=record is records[-1]):
+                self._report.ignored_counts[reason] += 1
+            else:
+                results = (self._check_shape(record), store_id, day)
+                self._report.errors[record.number] = next(
+                    result for result in results if isinstance(result, RowError)
+                )
+
+        for key in incomplete_keys:
+            self._report.withheld_count += len(values_by_row.pop(key, {}))
+        return self._sum_rows(values_by_row)
+
+    def _sum_rows(self, values_by_row: dict[StoreDay, dict[int, Decimal]]) -> Figures:
+        figures: Figures = {}
+        for key, values in values_by_row.items():
+            figure = sum(values.values(), Decimal()).quantize(self._plan.quantum, ROUND_HALF_UP)
+            if 0 <= figure <= MAX_VALUE:
+                figures[key] = figure
+                self._report.accepted_count += len(values)
+            else:
+                row_number = max(values, key=lambda row: values[row] * figure)
+                code = "negative_sum" if figure < 0 else "value_too_large"
+                self._report.errors[row_number] = RowError(code)
+                self._report.withheld_count += len(values) - 1
+        return figures
+
+    def _check_shape(self, record: Record) -> RowError | None:
+        if record.has_extra_cells:
+            return RowError("extra_cells")
+        if self._requires_product and not format_cell(record.cells[-1]):
+            return RowError("missing_product")
+        return None
+
+    def _read_store(self, cell: Cell) -> UUID | RowError:
+        text = format_cell(cell)
+        stores = self._stores.find_stores(cell)
+        if not text:
+            return RowError("missing_store")
+        if len(stores) != 1:
+            return build_cell_error("ambiguous_store" if stores else "unknown_store", text)
+        if self._plan.store_id not in (None, stores[0].id):
+            return build_cell_error("other_store", text)
+        return stores[0].id
+
+    def _read_date(self, cell: Cell) -> date | RowError:
+        day = parse_date(cell, self._reading.date_order or "day_first")
+        if day is None:
+            text = format_cell(cell)
+            return build_cell_error("invalid_date", text) if text else RowError("missing_date")
+        start_date, end_date = self._plan.start_date, self._plan.end_date
+        if not start_date <= day <= end_date:
+            params: dict[str, object] = {"date": day, "startDate": start_date, "endDate": end_date}
+            return RowError("date_outside_plan", params)
+        return day
+
+    def _read_value(self, cell: Cell) -> Decimal | RowError:
+        value = parse_number(cell, self._reading.decimal_separator or ".")
+        if value is None:
+            text = format_cell(cell)
+            return build_cell_error("invalid_value", text) if text else RowError("missing_value")
+        return value if abs(value) <= MAX_VALUE else RowError("value_too_large")
+
+    def _find_ignore_reason(self, record: Record, *, is_last: bool) -> IgnoreReason | None:
+        """Return why a record without a valid store and date is no error, if it is not."""
+        store_cell, date_cell, value_cell, _ = record.cells
+        store_text, date_text, value_text = map(format_cell, (store_cell, date_cell, value_cell))
+        has_number = any(character.isdigit() for character in value_text)
+        has_date = any(character.isdigit() for character in date_text)
+
+        if is_total_label(store_cell) or is_total_label(record.first_cell):
+            return "total"
+        if contains_total_label(date_cell) or (not has_date and contains_total_label(store_cell)):
+            return "total"
+        if not (date_text or value_text):
+            return "empty"
+        if not (store_text or value_text) or not (has_number or has_date):
+            # A note, a repeated header, or a row of units under the header.
+            return "title"
+        return "total" if is_last and not (store_text or date_text) else None

@@ -1,0 +1,63 @@
+"""What the sales upload and the store upload share."""
+
+from enum import StrEnum
+from typing import Annotated, Any
+
+from fastapi import UploadFile
+from pydantic import Field
+
+from pacewell.imports.spreadsheet.csv_file import CodePage
+from pacewell.schemas import ApiModel
+
+# None leaves the choice to the server. "" declares that the file has no such column.
+ColumnChoice = Annotated[str | None, Field(max_length=200)]
+
+
+class Question(StrEnum):
+    """What the user must decide before the commit."""
+
+    SHEET = "sheet"
+    COLUMNS = "columns"
+    PRODUCTS = "products"
+    DATE_ORDER = "date_order"
+    DECIMAL_SEPARATOR = "decimal_separator"
+    MODE = "mode"
+
+
+class UploadForm(ApiModel):
+    file: UploadFile
+    sheet_name: str | None = Field(default=None, max_length=200)
+    encoding: CodePage | None = Field(default=None, description="For CSV that is not Unicode")
+    skip_invalid_rows: bool = False
+
+
+class ColumnOut(ApiModel):
+    name: str
+    samples: list[str]
+
+
+class FileOut(ApiModel):
+    """How the file was read."""
+
+    name: str
+    sheet_name: str | None
+    sheet_names: list[str]
+    encoding: CodePage | None = Field(description="Null for a workbook")
+    columns: list[ColumnOut]
+
+
+class RowErrorOut(ApiModel):
+    row: int
+    code: str
+    message: str
+    params: dict[str, Any]
+
+
+class RowsOut(ApiModel):
+    """Every row but the header is accepted, ignored or skipped."""
+
+    accepted_count: int
+    ignored_counts: dict[str, int] = Field(description="By reason")
+    invalid_count: int
+    skipped_count: int = Field(description="Invalid rows, and the rest of their store and day")
+    errors: list[RowErrorOut] = Field(description="The first 200")

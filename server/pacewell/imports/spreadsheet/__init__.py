@@ -1,0 +1,1 @@
+"""Reads CSV and XLSX files. Nothing in this package uses the database."""
