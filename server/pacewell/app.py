@@ -51,6 +51,7 @@ def create_app(
     app.state.mailer = mailer
     app.state.code_store = code_store
     app.state.session_factory = session_factory
+    app.state.upload_semaphore = anyio.Semaphore(settings.upload_concurrency)
     app.state.connection_semaphore = anyio.Semaphore(settings.database_pool_size)
     app.state.mail_semaphore = anyio.Semaphore(max(1, settings.database_pool_size // 3))
     app.state.event_hub = event_hub

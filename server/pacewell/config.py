@@ -37,6 +37,7 @@ class Settings(DatabaseSettings):
     jwt_secret: SecretStr = Field(min_length=32)
     # Below the 40 threads that FastAPI runs synchronous code in.
     database_pool_size: int = Field(default=10, ge=2, le=30)
+    upload_concurrency: PositiveInt = 2
     sign_in_attempt_limit: PositiveInt = 5
     sign_in_hourly_limit_per_email: PositiveInt = 5
     sign_in_hourly_limit_per_ip: PositiveInt = 500

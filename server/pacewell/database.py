@@ -53,6 +53,11 @@ def acquire_advisory_lock(session: Session, key: str) -> None:
     session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
 
 
+def release_connection(session: Session) -> None:
+    """Return the connection to the pool before slow work. The next query takes one again."""
+    session.commit()
+
+
 async def reserve_connection(connection: HTTPConnection) -> AsyncIterator[None]:
     """Wait for a free pool connection without occupying a worker thread.
 

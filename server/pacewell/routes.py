@@ -10,6 +10,7 @@ from pacewell.chains.store_router import router as store_router
 from pacewell.dashboard.router import router as dashboard_router
 from pacewell.deletion.router import router as deletion_router
 from pacewell.events.router import router as event_router
+from pacewell.imports.router import router as import_router
 from pacewell.invites.router import router as invite_router
 from pacewell.members.contact_router import router as contact_router
 from pacewell.members.member_router import router as member_router
@@ -34,6 +35,7 @@ ROUTERS: list[APIRouter] = [
     store_router,
     plan_router,
     sales_router,
+    import_router,
     dashboard_router,
     task_router,
     attachment_router,

@@ -35,8 +35,11 @@ def _constrain_text(min_length: int, max_length: int) -> StringConstraints:
     )
 
 
-Name = Annotated[str, _constrain_text(1, 120)]
-ShortText = Annotated[str, _constrain_text(0, 200)]
+MAX_NAME_LENGTH = 120
+MAX_SHORT_TEXT_LENGTH = 200
+
+Name = Annotated[str, _constrain_text(1, MAX_NAME_LENGTH)]
+ShortText = Annotated[str, _constrain_text(0, MAX_SHORT_TEXT_LENGTH)]
 LongText = Annotated[str, _constrain_text(0, 4000)]
 Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
 Language = Literal["en", "es"]

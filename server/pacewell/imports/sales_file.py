@@ -13,7 +13,7 @@ from pacewell.imports.sales_schemas import (
     SalesReading,
     SalesUploadForm,
 )
-from pacewell.imports.schemas import FileOut, Question
+from pacewell.imports.schemas import FileOut, Question, RowsOut
 from pacewell.imports.spreadsheet.cells import format_cell
 from pacewell.imports.spreadsheet.dates import detect_date_order, parse_date
 from pacewell.imports.spreadsheet.headers import REVENUE_RULES, UNITS_RULES
@@ -32,7 +32,7 @@ class SalesFile:
     reading: SalesReading
     questions: list[Question]
     # None while a question is open.
-    report: RowReport | None = None
+    rows: RowsOut | None = None
     figures: Figures = field(default_factory=dict)
 
 
@@ -64,8 +64,8 @@ def read_sales_file(
     questions = _find_questions(reading)
     if questions:
         return SalesFile(upload.description, reading, questions)
-    reader = SalesRowReader(plan, stores, reading, report)
-    return SalesFile(upload.description, reading, [], report, reader.read_figures(records))
+    figures = SalesRowReader(plan, stores, reading, report).read_figures(records)
+    return SalesFile(upload.description, reading, [], report.build_schema(), figures)
 
 
 def _choose_columns(upload: UploadedFile, stores: StoreIndex) -> SalesReading:
@@ -126,7 +126,7 @@ def _filter_products(
     if form.include_all_products or (form.included_products is None and len(names) == 1):
         included = set(names)
     else:
-        included = set(map(format_cell, form.included_products or []))
+        included = set(map(format_cell, "\n".join(form.included_products or []).splitlines()))
     reading.products = [
         ProductOut(name=name, row_count=row_counts[name], is_included=name in included)
         for name in names

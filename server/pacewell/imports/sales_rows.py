@@ -3,7 +3,7 @@
 from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 from functools import cache
 from uuid import UUID
 
@@ -21,9 +21,8 @@ from pacewell.imports.spreadsheet.dates import parse_date
 from pacewell.imports.spreadsheet.numbers import parse_number
 from pacewell.imports.spreadsheet.table import Record
 from pacewell.imports.store_index import StoreIndex
-from pacewell.plans.models import Metric
-
-MAX_VALUE = Decimal("1e12")
+from pacewell.plans.amounts import MAX_AMOUNT, get_decimal_places, round_amount
+from pacewell.plans.models import Metric, Plan
 
 StoreDay = tuple[UUID, date]
 Figures = dict[StoreDay, Decimal]
@@ -38,8 +37,13 @@ class PlanRules:
     metric: Metric
     start_date: date
     end_date: date
-    # The step to which a figure is rounded, such as 0.01.
-    quantum: Decimal
+    currency: str | None
+
+
+def build_plan_rules(plan: Plan) -> PlanRules:
+    return PlanRules(
+        plan.chain_id, plan.store_id, plan.metric, plan.start_date, plan.end_date, plan.currency
+    )
 
 
 class SalesRowReader:
@@ -84,10 +88,11 @@ class SalesRowReader:
         return self._sum_rows(values_by_row)
 
     def _sum_rows(self, values_by_row: dict[StoreDay, dict[int, Decimal]]) -> Figures:
+        decimal_places = get_decimal_places(self._plan.currency)
         figures: Figures = {}
         for key, values in values_by_row.items():
-            figure = sum(values.values(), Decimal()).quantize(self._plan.quantum, ROUND_HALF_UP)
-            if 0 <= figure <= MAX_VALUE:
+            figure = round_amount(sum(values.values(), Decimal(0)), decimal_places)
+            if 0 <= figure <= MAX_AMOUNT:
                 figures[key] = figure
                 self._report.accepted_count += len(values)
             else:
@@ -131,7 +136,7 @@ class SalesRowReader:
         if value is None:
             text = format_cell(cell)
             return build_cell_error("invalid_value", text) if text else RowError("missing_value")
-        return value if abs(value) <= MAX_VALUE else RowError("value_too_large")
+        return value if abs(value) <= MAX_AMOUNT else RowError("value_too_large")
 
     def _find_ignore_reason(self, record: Record, *, is_last: bool) -> IgnoreReason | None:
         """Return why a record without a valid store and date is no error, if it is not."""

@@ -1,20 +1,13 @@
 import datetime
-from enum import StrEnum
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, Json
+from pydantic import Field
 
+from pacewell.imports.models import ImportMode
 from pacewell.imports.schemas import ColumnChoice, FileOut, Question, RowsOut, UploadForm
 from pacewell.imports.spreadsheet.dates import DateOrder
-from pacewell.imports.spreadsheet.file_errors import MAX_ROW_COUNT
 from pacewell.imports.spreadsheet.numbers import DecimalSeparator
 from pacewell.schemas import ApiModel, Number
-
-
-class ImportMode(StrEnum):
-    REPLACE = "replace"
-    ADD = "add"
 
 
 class SalesUploadForm(UploadForm):
@@ -23,8 +16,10 @@ class SalesUploadForm(UploadForm):
     date_column: ColumnChoice = None
     value_column: ColumnChoice = None
     product_column: ColumnChoice = None
-    included_products: Json[Annotated[list[str], Field(max_length=MAX_ROW_COUNT)]] | None = Field(
-        default=None, description="A JSON array of product names"
+    included_products: list[str] | None = Field(
+        default=None,
+        max_length=1000,
+        description="A value can hold several names, one per line, since a form has 1,000 fields",
     )
     include_all_products: bool = False
     date_order: DateOrder | None = None
@@ -61,11 +56,19 @@ class SalesReading(ApiModel):
     date_column: str | None
     value_column: str | None
     product_column: str | None
-    products: list[ProductOut] = []
+    products: list[ProductOut] = Field(default_factory=list)
     date_order: DateOrder | None = None
     date_example: DateExample | None = None
     decimal_separator: DecimalSeparator | None = None
     number_example: NumberExample | None = None
+
+    def get_columns(self) -> dict[str, str | None]:
+        return {
+            "store": self.store_column,
+            "date": self.date_column,
+            "value": self.value_column,
+            "product": self.product_column,
+        }
 
 
 class SalesOutcome(ApiModel):
@@ -84,12 +87,11 @@ class SalesSummary(ApiModel):
     first_date: datetime.date | None
     last_date: datetime.date | None
     store_count: int
-    value_sum: Number
-    is_duplicate: bool = Field(description="The plan already holds this file")
     overlap_count: int = Field(description="The file's figures for which the plan has entries")
     overlap_sum_before: Number
     actual_before: Number
     fulfilment_percent_before: Number
+    by_default: SalesOutcome | None = Field(description="Null if the commit requires a mode")
     if_replaced: SalesOutcome
     if_added: SalesOutcome
 

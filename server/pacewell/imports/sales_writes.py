@@ -46,8 +46,10 @@ def write_changes(
 def reverse_changes(session: Session, caller: Caller, plan: Plan, upload: SalesImport) -> None:
     """Void the entries that `upload` added, and restore those that it replaced."""
     is_own_entry = SalesEntry.import_id == upload.id
-    manual_revisions = select(EntryRevision).join(SalesEntry).where(
-        is_own_entry, EntryRevision.import_id.is_(None)
+    manual_revisions = (
+        select(EntryRevision)
+        .join(SalesEntry)
+        .where(is_own_entry, EntryRevision.import_id.is_(None))
     )
     if session.scalar(select(manual_revisions.exists())):
         message = "An entry from this upload has been changed since, so it can't be undone."

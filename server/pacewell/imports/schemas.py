@@ -1,16 +1,18 @@
 """What the sales upload and the store upload share."""
 
 from enum import StrEnum
-from typing import Annotated, Any
+from typing import Annotated, Any, Literal
 
 from fastapi import UploadFile
 from pydantic import Field
 
+from pacewell.imports.spreadsheet.cells import format_cell
 from pacewell.imports.spreadsheet.csv_file import CodePage
-from pacewell.schemas import ApiModel
+from pacewell.schemas import MAX_SHORT_TEXT_LENGTH, ApiModel
 
-# None leaves the choice to the server. "" declares that the file has no such column.
+# None leaves the choice to the server.
 ColumnChoice = Annotated[str | None, Field(max_length=200)]
+OptionalRole = Literal["product", "code", "city", "address"]
 
 
 class Question(StrEnum):
@@ -28,7 +30,14 @@ class UploadForm(ApiModel):
     file: UploadFile
     sheet_name: str | None = Field(default=None, max_length=200)
     encoding: CodePage | None = Field(default=None, description="For CSV that is not Unicode")
+    omitted_columns: list[OptionalRole] = Field(
+        default_factory=list, max_length=4, description="Roles for which no column is read"
+    )
     skip_invalid_rows: bool = False
+
+    def get_file_name(self) -> str:
+        # PostgreSQL cannot store NUL in text.
+        return format_cell((self.file.filename or "").replace("\x00", ""))[:MAX_SHORT_TEXT_LENGTH]
 
 
 class ColumnOut(ApiModel):
@@ -61,3 +70,8 @@ class RowsOut(ApiModel):
     invalid_count: int
     skipped_count: int = Field(description="Invalid rows, and the rest of their store and day")
     errors: list[RowErrorOut] = Field(description="The first 200")
+
+
+class TemplateOut(ApiModel):
+    mime: str
+    data: str = Field(description="The workbook in base64")

@@ -1,9 +1,9 @@
 """Compares a store file's rows with a chain's stores."""
 
-from collections.abc import Iterable
+from collections.abc import Hashable, Iterable
 from dataclasses import dataclass, field
 from typing import NamedTuple
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from pacewell.imports.row_report import RowError, RowReport, build_cell_error, is_total_label
 from pacewell.imports.spreadsheet.cells import build_match_key, format_cell
@@ -53,18 +53,20 @@ def compare_stores(
 ) -> StoreChanges:
     """A blank cell keeps the stored value, and a store that the file omits is left alone."""
     changes = StoreChanges()
-    first_row_numbers: dict[UUID | tuple[str, str], int] = {}
+    first_row_numbers: dict[Hashable, int] = {}
     for number, row in rows.items():
         matches = _find_matches(row, stores)
         if len(matches) > 1:
             report.errors[number] = build_cell_error("ambiguous_store", row.name)
             continue
-        own_key = ("code", build_match_key(row.code)) if row.code else ("name", row.name.casefold())
-        keys = [own_key, *(store.id for store in matches)]
+        # A row without a code could mean any store of its name.
+        name_key = ("name", build_match_key(row.name))
+        own_key = ("code", build_match_key(row.code)) if row.code else name_key
+        keys: list[Hashable] = [own_key, *(store.id for store in matches)]
         if other_row := next(filter(None, map(first_row_numbers.get, keys)), None):
             report.errors[number] = RowError("conflicting_store", {"otherRow": other_row})
             continue
-        first_row_numbers.update(dict.fromkeys(keys, number))
+        first_row_numbers.update(dict.fromkeys([*keys, name_key], number))
 
         report.accepted_count += 1
         if not matches:

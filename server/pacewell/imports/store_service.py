@@ -66,7 +66,9 @@ def commit_stores(
             insert(Store).values(org_id=caller.org_id, chain_id=chain_id),
             [store._asdict() for store in changes.new_stores],
         )
-    save_preset(session, chain_id, _PRESET_KIND, store_file.columns, store_file.description.encoding)
+    save_preset(
+        session, chain_id, _PRESET_KIND, store_file.columns, store_file.description.encoding
+    )
     publish_change(
         session, Change(resource="chain", id=chain_id, org_id=caller.org_id, chain_id=chain_id)
     )

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 
 from pacewell.errors import RuleViolationError
 from pacewell.imports.schemas import ColumnOut, FileOut, Question, RowsOut, UploadForm
-from pacewell.imports.spreadsheet.cells import build_match_key, format_cell
+from pacewell.imports.spreadsheet.cells import build_match_key
 from pacewell.imports.spreadsheet.csv_file import DEFAULT_CODE_PAGE, CodePage
 from pacewell.imports.spreadsheet.file_errors import MAX_FILE_BYTES, build_unreadable_error
 from pacewell.imports.spreadsheet.headers import HeaderRules, match_headers
@@ -13,7 +13,6 @@ from pacewell.imports.spreadsheet.table import Table, find_tables
 
 _SAMPLE_COUNT = 3
 _MAX_SAMPLE_LENGTH = 60
-_MAX_FILE_NAME_LENGTH = 200
 
 _QUESTION_MESSAGES = {
     Question.SHEET: "Several sheets have a table. Choose the sheet to upload.",
@@ -30,7 +29,7 @@ class Preset:
     """The choices of the chain's last upload of this kind."""
 
     columns: Mapping[str, str] = field(default_factory=dict)
-    encoding: CodePage = DEFAULT_CODE_PAGE
+    encoding: CodePage | None = None
 
 
 @dataclass(frozen=True)
@@ -46,7 +45,7 @@ def open_upload(
     form: UploadForm, choices: Mapping[str, str | None], preset: Preset, rules: HeaderRules
 ) -> UploadedFile:
     """A role's column is the one in `choices`, else in `preset`, else those that `rules` match."""
-    encoding = form.encoding or preset.encoding
+    encoding = form.encoding or preset.encoding or DEFAULT_CODE_PAGE
     tables = find_tables(form.file.file.read(MAX_FILE_BYTES + 1), encoding, rules)
     chosen_table = next((t for t in tables if t.sheet.name == form.sheet_name), None)
     table = chosen_table or tables[0]
@@ -55,28 +54,36 @@ def open_upload(
 
     has_rival = len(tables) > 1 and _is_comparable(tables[1], tables[0])
     description = FileOut(
-        name=_clean_file_name(form.file.filename),
+        name=form.get_file_name(),
         sheet_name=table.sheet.name,
         sheet_names=[t.sheet.name for t in tables if t.sheet.name],
         encoding=None if table.sheet.name else encoding,
         columns=[_describe_column(table, name) for name in table.column_names],
     )
     candidates = _find_candidates(table, choices, preset, rules)
+    candidates.update({role: {} for role in form.omitted_columns})
     return UploadedFile(table, description, has_rival and not chosen_table, candidates)
 
 
-def require_committable(questions: list[Question], rows: RowsOut | None, form: UploadForm) -> None:
+def build_question_error(question: Question) -> RuleViolationError:
+    return RuleViolationError(
+        "upload_question_open", _QUESTION_MESSAGES[question], question=question
+    )
+
+
+def require_committable(
+    questions: list[Question], rows: RowsOut | None, form: UploadForm
+) -> RowsOut:
     """Refuse a commit that would guess, or would drop rows without the user's consent."""
     if questions or rows is None:
-        question = questions[0]
-        message = _QUESTION_MESSAGES[question]
-        raise RuleViolationError("upload_question_open", message, question=question)
+        raise build_question_error(questions[0])
     if rows.errors and not form.skip_invalid_rows:
         error = rows.errors[0]
         message = f"Row {error.row}: {error.message} Fix the rows with errors, or skip them."
         raise RuleViolationError("upload_rows_invalid", message, count=rows.invalid_count)
     if rows.accepted_count == 0:
         raise RuleViolationError("upload_no_rows", "None of this file's rows can be uploaded.")
+    return rows
 
 
 def _is_comparable(table: Table, best_table: Table) -> bool:
@@ -89,12 +96,12 @@ def _find_candidates(
     table: Table, choices: Mapping[str, str | None], preset: Preset, rules: HeaderRules
 ) -> dict[str, dict[str, int]]:
     names_by_key = {build_match_key(name): name for name in table.column_names}
-    assigned: dict[str, str | None] = {}
+    assigned: dict[str, str] = {}
     for role, name in choices.items():
         if name is None:
             continue
         column = name if name in table.column_names else names_by_key.get(build_match_key(name))
-        if name and (column is None or column in assigned.values()):
+        if column is None or column in assigned.values():
             message = f"The column {name} isn't in this file, or is chosen twice."
             raise RuleViolationError("upload_column_invalid", message, column=name)
         assigned[role] = column
@@ -105,14 +112,10 @@ def _find_candidates(
 
     free_columns = [name for name in table.column_names if name not in assigned.values()]
     matches = match_headers(free_columns, rules)
-    matches.update({role: {column: 0} if column else {} for role, column in assigned.items()})
+    matches.update({role: {column: 0} for role, column in assigned.items()})
     return {role: matches.get(role, {}) for role in choices}
 
 
 def _describe_column(table: Table, name: str) -> ColumnOut:
     samples = table.get_samples(name)[:_SAMPLE_COUNT]
     return ColumnOut(name=name, samples=[sample[:_MAX_SAMPLE_LENGTH] for sample in samples])
-
-
-def _clean_file_name(file_name: str | None) -> str:
-    return format_cell((file_name or "").replace("\x00", ""))[:_MAX_FILE_NAME_LENGTH]

@@ -27,7 +27,7 @@ class SalesEntry(Base):
     value: Mapped[Decimal]
     entered_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
     # The spreadsheet upload that added the entry; null for a typed one.
-    import_id: Mapped[UUID | None]
+    import_id: Mapped[UUID | None] = mapped_column(ForeignKey("sales_imports.id"))
     is_voided: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreatedAt]
 
@@ -53,7 +53,7 @@ class EntryRevision(Base):
     previous_value: Mapped[Decimal]
     changed_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
     # The upload whose commit or undo made the change; null for a change by hand.
-    import_id: Mapped[UUID | None]
+    import_id: Mapped[UUID | None] = mapped_column(ForeignKey("sales_imports.id"))
     created_at: Mapped[CreatedAt]
 
 

@@ -10,6 +10,7 @@ from pacewell.plans.models import PlanStatus
 from pacewell.tasks.models import TaskStatus
 from tests.support.attachment_factories import upload_attachment
 from tests.support.factories import create_chain, create_member, create_organisation, create_store
+from tests.support.import_factories import HEADER, post_sales
 from tests.support.message_factories import open_conversation, send_message
 from tests.support.plan_factories import create_plan, post_entry
 from tests.support.task_factories import create_task
@@ -104,8 +105,10 @@ def _create_plans(session, manager, chain, store):
         "end_date": TODAY + timedelta(days=10),
     }
     plan = create_plan(session, chain, **fields)
+    upload = post_sales(manager, plan, f"{HEADER}12,{plan.start_date},5\n").json()["upload"]
     return {
         "plan": plan.id,
+        "upload": upload["id"],
         "draft": create_plan(session, chain, status=PlanStatus.DRAFT, **fields).id,
         "entry": post_entry(manager, plan, store, 5, str(TODAY)).raise_for_status().json()["id"],
     }
