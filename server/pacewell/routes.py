@@ -19,6 +19,7 @@ from pacewell.messages.router import router as message_router
 from pacewell.organisations.router import router as organisation_router
 from pacewell.plans.router import router as plan_router
 from pacewell.sales.router import router as sales_router
+from pacewell.statistics.router import router as statistics_router
 from pacewell.tasks.router import router as task_router
 
 ROUTERS: list[APIRouter] = [
@@ -37,6 +38,7 @@ ROUTERS: list[APIRouter] = [
     sales_router,
     import_router,
     dashboard_router,
+    statistics_router,
     task_router,
     attachment_router,
     message_router,
