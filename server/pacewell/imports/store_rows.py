@@ -81,7 +81,7 @@ def compare_stores(
 def _check_row(record: Record, row: StoreRow) -> RowError | None:
     if record.has_extra_cells:
         return RowError("extra_cells")
-    if not row.name:
+    if not any(map(str.isalnum, row.name)):
         return RowError("missing_name")
     limits = (MAX_NAME_LENGTH, *[MAX_SHORT_TEXT_LENGTH] * 3)
     for text, limit in zip(row, limits, strict=True):

@@ -1,3 +1,5 @@
+from pydantic import Field
+
 from pacewell.imports.schemas import ColumnChoice, FileOut, Question, RowsOut, UploadForm
 from pacewell.schemas import ApiModel
 
@@ -15,6 +17,13 @@ class StoreSummary(ApiModel):
     unchanged_count: int
 
 
+class StoreChangeOut(ApiModel):
+    name: str
+    external_code: str | None
+    city: str
+    address: str
+
+
 class StorePreview(ApiModel):
     file: FileOut
     questions: list[Question]
@@ -25,3 +34,5 @@ class StorePreview(ApiModel):
     # Null until the questions are answered.
     rows: RowsOut | None
     summary: StoreSummary | None
+    new_stores: list[StoreChangeOut] = Field(description="The first 200")
+    updated_stores: list[StoreChangeOut] = Field(description="The first 200")

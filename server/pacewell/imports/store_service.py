@@ -16,13 +16,19 @@ from pacewell.imports.presets import load_preset, save_preset
 from pacewell.imports.row_report import RowReport, start_report
 from pacewell.imports.schemas import FileOut, Question
 from pacewell.imports.spreadsheet.headers import STORE_RULES
-from pacewell.imports.store_index import load_store_index
+from pacewell.imports.store_index import StoreDetails, load_store_index
 from pacewell.imports.store_rows import StoreChanges, StoreRow, compare_stores, read_store_rows
-from pacewell.imports.store_schemas import StorePreview, StoreSummary, StoreUploadForm
+from pacewell.imports.store_schemas import (
+    StoreChangeOut,
+    StorePreview,
+    StoreSummary,
+    StoreUploadForm,
+)
 from pacewell.imports.uploaded_file import open_upload, require_committable
 from pacewell.members.models import Role
 
 _PRESET_KIND = "stores"
+_MAX_LISTED_STORE_COUNT = 200
 
 
 @dataclass(frozen=True)
@@ -48,6 +54,8 @@ def preview_stores(
         address_column=store_file.columns["address"],
         rows=None if store_file.questions else store_file.report.build_schema(),
         summary=None if store_file.questions else _summarise_changes(changes),
+        new_stores=_list_stores(changes.new_stores),
+        updated_stores=_list_stores(changes.updated_stores),
     )
 
 
@@ -116,3 +124,7 @@ def _summarise_changes(changes: StoreChanges) -> StoreSummary:
         updated_count=len(changes.updated_stores),
         unchanged_count=changes.unchanged_count,
     )
+
+
+def _list_stores(stores: list[StoreDetails]) -> list[StoreChangeOut]:
+    return [StoreChangeOut.model_validate(store) for store in stores[:_MAX_LISTED_STORE_COUNT]]

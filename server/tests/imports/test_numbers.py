@@ -32,7 +32,7 @@ from pacewell.imports.spreadsheet.numbers import detect_decimal_separator, parse
         ("5-", ".", "-5"),
         ("\u22125", ".", "-5"),
         ("1.2345E+03", ".", "1234.5"),
-        ("\uff11\uff12", ".", "12"),
+        ("\uff11\uff0e\uff12", ".", "1.2"),
     ],
 )
 def test_number_is_parsed(text, separator, expected):

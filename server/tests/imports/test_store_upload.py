@@ -54,6 +54,7 @@ def test_preview_counts_the_changes_and_writes_nothing(session, manager, chain, 
     preview = post_file(manager, f"{url}/preview", f"{HEADER}Hull,,,\nYork,,,7\nBath,,,\n").json()
 
     assert preview["summary"] == {"newCount": 1, "updatedCount": 1, "unchangedCount": 1}
+    assert [store["name"] for store in preview["newStores"]] == ["Bath"]
     assert fetch_stores(manager) == [("Hull", "", "", None), ("York", "", "", None)]
 
 

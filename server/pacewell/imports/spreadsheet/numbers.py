@@ -36,6 +36,8 @@ def _compile_number_pattern(decimal_separator: str, group_separator: str) -> re.
 
 _NUMBER_PATTERNS = {".": _compile_number_pattern(".", ","), ",": _compile_number_pattern(",", ".")}
 _MAX_TEXT_LENGTH = 60
+# Full-width digits need no mapping: both `re` and `Decimal` accept them.
+_FULL_WIDTH_MARKS = str.maketrans("\uff0e\uff0c\uff0d", ".,-")
 
 
 def parse_number(cell: Cell, decimal_separator: DecimalSeparator) -> Decimal | None:
@@ -60,7 +62,9 @@ def detect_decimal_separator(cells: Iterable[Cell]) -> ColumnFormat[DecimalSepar
 def _parse_labelled(cell: str, decimal_separator: DecimalSeparator) -> Decimal | None:
     """Parse an amount that may have a sign, a currency or a unit."""
     # The placeholder keeps "5 € 300" from becoming one number.
-    text = _LABEL_PATTERN.sub("¤", format_cell(cell), count=1).strip("¤ '")
+    text = _LABEL_PATTERN.sub("¤", format_cell(cell).translate(_FULL_WIDTH_MARKS), count=1).strip(
+        "¤ '"
+    )
     negative = _NEGATIVE_PATTERN.fullmatch(text)
     if negative is None:
         return _parse_unsigned(text, decimal_separator)
