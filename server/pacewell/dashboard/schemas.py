@@ -9,7 +9,7 @@ from pacewell.schemas import ApiModel
 class DashboardOut(ApiModel):
     today: date
     has_chains: bool
-    plans: list[PlanOut] = Field(description="At most 200 active plans, furthest behind first")
+    plans: list[PlanOut] = Field(description="At most 50 active plans, furthest behind first")
     active_plan_count: int
     on_track_plan_count: int
     open_task_count: int

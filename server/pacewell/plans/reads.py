@@ -14,7 +14,7 @@ from pacewell.errors import NotFoundError
 from pacewell.pagination import Page, fetch_page
 from pacewell.plans.amounts import get_decimal_places
 from pacewell.plans.models import Plan, PlanStatus, build_status_expression
-from pacewell.plans.progress import PlanFigures, compute_progress
+from pacewell.plans.progress import PlanFigures, Progress, compute_progress
 from pacewell.plans.schemas import PlanFilter, PlanOut, ProductFilter, ProductOut
 from pacewell.plans.scope import select_plans
 from pacewell.sales.models import DailyTotal
@@ -72,7 +72,7 @@ def list_products(session: Session, caller: Caller, query: ProductFilter) -> Pag
 
 
 def select_plan_rows(caller: Caller, today: date) -> Select[*tuple[Any, ...]]:
-    """Select the rows that `build_plan_out` takes."""
+    """Select the rows that `compute_row_progress` and `build_plan_out` take."""
     last_entry_date = select(func.max(DailyTotal.date)).where(
         DailyTotal.plan_id == Plan.id, DailyTotal.date <= today
     )
@@ -94,7 +94,7 @@ def select_plan_rows(caller: Caller, today: date) -> Select[*tuple[Any, ...]]:
     )
 
 
-def build_plan_out(row: Row[*tuple[Any, ...]], today: date) -> PlanOut:
+def compute_row_progress(row: Row[*tuple[Any, ...]], today: date) -> Progress:
     figures = PlanFigures(
         status=row.status,
         target=row.target,
@@ -105,9 +105,13 @@ def build_plan_out(row: Row[*tuple[Any, ...]], today: date) -> PlanOut:
         last_entry_date=row.last_entry_date,
         future_value=row.future_value,
     )
+    return compute_progress(figures, today)
+
+
+def build_plan_out(row: Row[*tuple[Any, ...]], today: date) -> PlanOut:
     return PlanOut(
         **row._asdict(),
-        **vars(compute_progress(figures, today)),
+        **vars(compute_row_progress(row, today)),
         decimal_places=get_decimal_places(row.currency),
         is_reopened=row.status == PlanStatus.ACTIVE and row.close_date > row.end_date,
     )

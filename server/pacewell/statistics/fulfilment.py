@@ -1,8 +1,7 @@
-"""Turns plans into the rows of the statistics. Pure: no database and no clock."""
+"""Adds plans up by chain. Pure: no database and no clock."""
 
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from fractions import Fraction
@@ -11,63 +10,41 @@ from uuid import UUID
 from pacewell.plans.amounts import compute_percent
 from pacewell.plans.models import PlanStatus
 from pacewell.plans.progress import ProgressStatus
-from pacewell.plans.schemas import PlanOut
 from pacewell.statistics.schemas import ChainStatistics, PlanStatistics
 
 # A units plan has no currency, so the currency also tells the metric.
 ChainKey = tuple[UUID, str | None]
 
 
-@dataclass(frozen=True)
-class PeriodPlan:
-    plan: PlanOut
-    period_value: Decimal | None
+def build_chain_rows(plans: Sequence[PlanStatistics], today: date) -> list[ChainStatistics]:
+    """Add up the plans that no chain plan covers, in the order of `plans`."""
+    groups: dict[ChainKey, list[PlanStatistics]] = defaultdict(list)
+    for plan in plans:
+        if not plan.is_covered_by_chain_plan:
+            groups[plan.chain_id, plan.currency].append(plan)
+    return [_build_chain_row(group, today) for group in groups.values()]
 
 
-def build_fulfilment_rows(
-    items: Sequence[PeriodPlan], today: date
-) -> tuple[list[ChainStatistics], list[PlanStatistics]]:
-    """Return the chain rows and the plan rows, both in the order of `items`."""
-    covered_ids = _find_covered_plan_ids([item.plan for item in items])
-    groups: dict[ChainKey, list[PeriodPlan]] = defaultdict(list)
-    for item in items:
-        if item.plan.id not in covered_ids:
-            groups[item.plan.chain_id, item.plan.currency].append(item)
-    plan_rows = [
-        PlanStatistics(
-            **vars(item.plan),
-            period_value=item.period_value,
-            is_covered_by_chain_plan=item.plan.id in covered_ids,
-        )
-        for item in items
-    ]
-    return [_build_chain_row(group, today) for group in groups.values()], plan_rows
+def mark_covered_plans(plans: Sequence[PlanStatistics]) -> None:
+    """Flag the store plans whose sales a chain plan for the same product already counts."""
 
-
-def _find_covered_plan_ids(plans: Sequence[PlanOut]) -> set[UUID]:
-    """Find the store plans whose sales a chain plan for the same product already counts."""
-
-    def build_key(plan: PlanOut) -> tuple[UUID, str | None, str]:
+    def build_key(plan: PlanStatistics) -> tuple[UUID, str | None, str]:
         return plan.chain_id, plan.currency, plan.product.casefold()
 
     chain_plans = defaultdict(list)
     for plan in plans:
         if plan.store_id is None:
             chain_plans[build_key(plan)].append(plan)
-    return {
-        plan.id
-        for plan in plans
-        if plan.store_id
-        and any(
-            other.start_date <= plan.start_date and plan.end_date <= other.end_date
-            for other in chain_plans[build_key(plan)]
-        )
-    }
+    for plan in plans:
+        if plan.store_id:
+            plan.is_covered_by_chain_plan = any(
+                other.start_date <= plan.start_date and plan.end_date <= other.end_date
+                for other in chain_plans[build_key(plan)]
+            )
 
 
-def _build_chain_row(group: Sequence[PeriodPlan], today: date) -> ChainStatistics:
-    plans = [item.plan for item in group]
-    period_values = [item.period_value for item in group if item.period_value is not None]
+def _build_chain_row(plans: Sequence[PlanStatistics], today: date) -> ChainStatistics:
+    period_values = [plan.period_value for plan in plans if plan.period_value is not None]
     target = sum((plan.target for plan in plans), Decimal(0))
     actual = sum((plan.actual for plan in plans), Decimal(0))
     expected = sum((_compute_expected_value(plan) for plan in plans), Fraction(0))
@@ -86,15 +63,15 @@ def _build_chain_row(group: Sequence[PeriodPlan], today: date) -> ChainStatistic
     )
 
 
-def _compute_expected_value(plan: PlanOut) -> Fraction:
+def _compute_expected_value(plan: PlanStatistics) -> Fraction:
     """Return the unrounded sales at an even pace. A closed plan has no days left to catch up."""
     if plan.status == PlanStatus.CLOSED:
         return Fraction(plan.target)
-    return Fraction(plan.target) * plan.elapsed_days / plan.total_days
+    return Fraction(plan.target * plan.elapsed_days) / plan.total_days
 
 
 def _compute_chain_status(
-    plans: Sequence[PlanOut], today: date, is_reached: bool, is_on_track: bool
+    plans: Sequence[PlanStatistics], today: date, is_reached: bool, is_on_track: bool
 ) -> ProgressStatus:
     if is_reached:
         return ProgressStatus.TARGET_REACHED

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from pacewell.plans.models import Metric
+from pacewell.plans.models import Metric, PlanStatus
 from pacewell.plans.progress import ProgressStatus
 from pacewell.schemas import ApiModel, CalendarDate, Number
 
@@ -37,10 +37,16 @@ class ChainStatistics(FulfilmentRow):
 class PlanStatistics(FulfilmentRow):
     id: UUID
     product: str
+    status: PlanStatus
+    store_id: UUID | None
     store_name: str | None
     start_date: date
     end_date: date
-    is_covered_by_chain_plan: bool = Field(description="If true, its chain's row leaves it out")
+    elapsed_days: int
+    total_days: int
+    is_covered_by_chain_plan: bool = Field(
+        default=False, description="If true, its chain's row leaves it out"
+    )
 
 
 class TaskStatistics(ApiModel):

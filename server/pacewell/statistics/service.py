@@ -12,12 +12,17 @@ from pacewell.errors import RuleViolationError
 from pacewell.members.models import Role
 from pacewell.plans.amounts import compute_percent
 from pacewell.plans.models import Plan, PlanStatus
-from pacewell.plans.reads import build_plan_out, select_plan_rows
+from pacewell.plans.reads import compute_row_progress, select_plan_rows
 from pacewell.plans.rules import require_valid_period
 from pacewell.plans.scope import get_plan
 from pacewell.sales.models import DailyTotal
-from pacewell.statistics.fulfilment import PeriodPlan, build_fulfilment_rows
-from pacewell.statistics.schemas import StatisticsFilter, StatisticsOut, TaskStatistics
+from pacewell.statistics.fulfilment import build_chain_rows, mark_covered_plans
+from pacewell.statistics.schemas import (
+    PlanStatistics,
+    StatisticsFilter,
+    StatisticsOut,
+    TaskStatistics,
+)
 from pacewell.tasks.models import Task, TaskStatus
 from pacewell.tasks.scope import select_tasks
 from pacewell.text_search import build_natural_key
@@ -47,17 +52,18 @@ def read_statistics(session: Session, caller: Caller, query: StatisticsFilter) -
     caller.require_role(Role.MANAGER, Role.REP, Role.CHAIN_COORDINATOR)
     require_valid_period(start_date, end_date)
 
-    period_plans = _fetch_period_plans(session, caller, plan_conditions, start_date, end_date)
-    chains, plans = build_fulfilment_rows(period_plans, today)
+    plans = _fetch_plans(session, caller, plan_conditions, start_date, end_date)
+    mark_covered_plans(plans)
+    chains = build_chain_rows(plans, today)
     tasks = _count_tasks(session, caller, task_conditions)
     return StatisticsOut(
         start_date=start_date, end_date=end_date, chains=chains, plans=plans, tasks=tasks
     )
 
 
-def _fetch_period_plans(
+def _fetch_plans(
     session: Session, caller: Caller, conditions: Conditions, start_date: date, end_date: date
-) -> list[PeriodPlan]:
+) -> list[PlanStatistics]:
     today = caller.today
     rows = session.execute(
         select_plan_rows(caller, today)
@@ -75,7 +81,9 @@ def _fetch_period_plans(
     if len(rows) > MAX_PLAN_COUNT:
         message = f"More than {MAX_PLAN_COUNT:,} plans match. Choose a chain or a shorter period."
         raise RuleViolationError("too_many_plans", message, max_count=MAX_PLAN_COUNT)
-    return [PeriodPlan(build_plan_out(row, today), row.period_value) for row in rows]
+    return [
+        PlanStatistics(**row._asdict(), **vars(compute_row_progress(row, today))) for row in rows
+    ]
 
 
 def _build_period_value(start_date: date, end_date: date) -> ColumnElement[Decimal]:

@@ -50,3 +50,13 @@ def test_coordinator_sees_only_their_chain(
 
     assert fetch_plan_values(coordinator, "actual") == [100]
     assert coordinator.get(f"/plans/{other_plan.id}").status_code == 404
+
+
+def test_counts_include_plans_beyond_the_listed_ones(session, manager, chain, monkeypatch):
+    monkeypatch.setattr("pacewell.dashboard.service.MAX_PLAN_COUNT", 1)
+    create_plan(session, chain)
+    create_plan(session, chain)
+
+    dashboard = manager.get("/dashboard").json()
+
+    assert (len(dashboard["plans"]), dashboard["activePlanCount"]) == (1, 2)
