@@ -8,4 +8,8 @@ module.exports = api => ({
       { allowlist: ['API_URL'], allowUndefined: !api.env('production'), quiet: true },
     ],
   ],
+  env: {
+    // Bundles only the Paper components that the app imports.
+    production: { plugins: ['react-native-paper/babel'] },
+  },
 });

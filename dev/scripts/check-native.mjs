@@ -62,6 +62,7 @@ function createReleaseBundle(platform) {
     '--dev=false',
     '--minify=false',
     '--reset-cache',
+    `--assets-dest=${OUTPUT_DIRECTORY}/assets-${platform}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`
   );
