@@ -1,0 +1,15 @@
+import chains from './strings/chains.json';
+import common from './strings/common.json';
+import signIn from './strings/signIn.json';
+import sync from './strings/sync.json';
+
+/**
+ * Each topic holds `{en, es}`. A string's key is `topic.name`, except that every topic's
+ * `errors` are merged into `errors.<code>`.
+ */
+export const TOPICS = {
+  chains,
+  common,
+  signIn,
+  sync,
+};
