@@ -35,6 +35,11 @@ export function createFakeFiles() {
     writeCacheFile: async (key, name, base64) =>
       saveContent(getCacheUri(key, name), Buffer.from(base64, 'base64')),
     findCacheFile: async (key, name) => findUri(getCacheUri(key, name)),
+    async clearCacheFiles() {
+      [...contentsByUri.keys()]
+        .filter(uri => !uri.startsWith(KEPT_PREFIX))
+        .forEach(uri => contentsByUri.delete(uri));
+    },
     clearFiles: async () => contentsByUri.clear(),
     toFormPart: async ({ uri, name, mime }) => new File([getContent(uri)], name, { type: mime }),
 

@@ -44,6 +44,12 @@ export function findCacheFile(key, name) {
   return findUri(getCachePath(key, name));
 }
 
+export async function clearCacheFiles() {
+  const cache = await caches.open(CACHE_NAME);
+  const requests = (await cache.keys()).filter(({ url }) => url.includes('/cache/'));
+  await Promise.all(requests.map(request => cache.delete(request)));
+}
+
 export async function clearFiles() {
   revokeBlobUris();
   await caches.delete(CACHE_NAME);

@@ -62,6 +62,10 @@ export function findCacheFile(key, name) {
   return findUri(getCachePath(key, name));
 }
 
+export function clearCacheFiles() {
+  return runDeviceOperation('file_unwritable', () => deletePath(CACHE_DIRECTORY));
+}
+
 export async function clearFiles() {
   await runDeviceOperation('file_unwritable', () =>
     Promise.all([deletePath(KEPT_DIRECTORY), deletePath(CACHE_DIRECTORY)])

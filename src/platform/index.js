@@ -104,6 +104,7 @@ import { createStorages } from './storage';
  * @property {(key: string) => Promise<void>} deleteKeptFile Ignores an unknown key.
  * @property {(key: string, name: string, base64: string) => Promise<string>} writeCacheFile
  * @property {(key: string, name: string) => Promise<string | null>} findCacheFile
+ * @property {() => Promise<void>} clearCacheFiles Deletes every file but the kept ones.
  * @property {() => Promise<void>} clearFiles Deletes kept, cached, picked and generated files.
  * @property {(file: LocalFile) => Promise<unknown>} toFormPart A value for `FormData.append`.
  */

@@ -1,0 +1,53 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+
+import { sendRequest } from './sendRequest';
+
+const MAX_PAGE_SIZE = 200;
+
+/** Each resource's file adds its endpoints. A tag type is a resource of the event socket. */
+export const api = createApi({
+  baseQuery: (request, { dispatch }) => dispatch(sendRequest(request)),
+  tagTypes: ['member', 'invite', 'chain', 'store', 'plan', 'task', 'conversation'],
+  refetchOnMountOrArgChange: 5,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});
+
+/** The tag of every query that lists or aggregates resources of `type`. */
+export const buildListTag = type => ({ type, id: 'LIST' });
+
+/** The tags to invalidate after a change to one resource. */
+export const buildChangeTags = (type, id) => [{ type, id }, buildListTag(type)];
+
+/**
+ * Defines an endpoint for `usePagedList`.
+ * @param {(args: any) => import('./client').ApiRequest} options.query The first page's request.
+ */
+export const definePagedList = (build, { query, ...options }) =>
+  build.infiniteQuery({
+    ...options,
+    infiniteQueryOptions: { initialPageParam: '', getNextPageParam: page => page.nextCursor },
+    query: ({ queryArg, pageParam }) => {
+      const request = query(queryArg);
+      return { ...request, query: { ...request.query, cursor: pageParam || undefined } };
+    },
+  });
+
+/** Defines an endpoint that loads every page of a list, for pickers that search offline. */
+export const defineWholeList = (build, { query, mapItem = item => item, ...options }) =>
+  build.query({
+    ...options,
+    queryFn: async (args, _queryApi, _extraOptions, baseQuery) => {
+      const request = query(args);
+      const items = [];
+      let cursor;
+      do {
+        const pageQuery = { ...request.query, limit: MAX_PAGE_SIZE, cursor };
+        const { data, error } = await baseQuery({ ...request, query: pageQuery });
+        if (error) return { error };
+        items.push(...data.items.map(mapItem));
+        cursor = data.nextCursor;
+      } while (cursor);
+      return { data: items };
+    },
+  });

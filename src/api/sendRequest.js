@@ -1,0 +1,24 @@
+import { serverReached, serverUnreachable } from '../reducers/connectionReducer';
+import { accessDenied, sessionExpired } from '../reducers/sessionReducer';
+
+export const isAccessError = error => error?.status === 403 || error?.status === 404;
+
+/**
+ * Sends `request` as the signed-in user. Every API call goes through this thunk.
+ * @param {import('./client').ApiRequest} request
+ */
+export const sendRequest =
+  request =>
+  async (dispatch, getState, { callApi }) => {
+    const { token, generation } = getState().session;
+    const result = await callApi(request, token);
+
+    // The user or their scope changed meanwhile, so the reply must reach neither screen nor disk.
+    if (getState().session.generation !== generation) {
+      return { error: { status: 0, code: 'session_changed' } };
+    }
+    dispatch(result.error?.status === 0 ? serverUnreachable() : serverReached(Date.now()));
+    if (token && result.error?.status === 401) dispatch(sessionExpired());
+    if (token && isAccessError(result.error)) dispatch(accessDenied());
+    return result;
+  };
