@@ -1,0 +1,57 @@
+import { defaultSerializeQueryArgs, skipToken } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+
+import { isAccessError } from '../api/sendRequest';
+
+/**
+ * @typedef {object} Resource
+ * @property {any} data The latest response, from the server or the phone; undefined until then.
+ * @property {number} [fetchedAt] When the server sent `data`.
+ * @property {import('../api/client').ApiError} [error] Why the latest request failed.
+ * @property {boolean} isFetching
+ * @property {() => Promise} refetch
+ */
+
+const useCachedResult = (endpoint, args, result) => {
+  const cacheKey =
+    args !== skipToken &&
+    defaultSerializeQueryArgs({ endpointName: endpoint.name, queryArgs: args });
+  const cached = useSelector(state =>
+    result.currentData === undefined ? state.responseCache[cacheKey] : undefined
+  );
+  const isDenied = isAccessError(result.error);
+
+  return {
+    data: isDenied ? undefined : (result.currentData ?? cached?.data),
+    fetchedAt: cached?.fetchedAt ?? result.fulfilledTimeStamp,
+    error: result.error,
+    isFetching: result.isFetching,
+    refetch: async () => result.isUninitialized || result.refetch(),
+  };
+};
+
+/**
+ * Reads a query: the phone's copy at once, then the server's. Pass `skipToken` to wait.
+ * @returns {Resource}
+ */
+export const useResource = (endpoint, args) =>
+  useCachedResult(endpoint, args, endpoint.useQuery(args));
+
+/**
+ * Reads a `definePagedList` endpoint. `data` is the first page, for fields beside `items`.
+ * @returns {Resource & {items: object[], hasNextPage: boolean, fetchNextPage: Function}}
+ */
+export const usePagedList = (endpoint, args) => {
+  const result = endpoint.useInfiniteQuery(args);
+  const resource = useCachedResult(endpoint, args, result);
+  const pages = resource.data?.pages;
+
+  return {
+    ...resource,
+    data: pages?.[0],
+    items: useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]),
+    hasNextPage: Boolean(pages?.at(-1).nextCursor),
+    fetchNextPage: () => result.hasNextPage && !result.isFetching && result.fetchNextPage(),
+  };
+};

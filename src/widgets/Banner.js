@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radius, spacing, tones, TOUCH_TARGET_SIZE } from '../globalStyles';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A tinted notice. `isFullWidth` spans the screen under the header. */
+export const Banner = ({
+  message,
+  title,
+  icon,
+  tone = 'info',
+  actionLabel,
+  onAction,
+  isFullWidth = false,
+}) => {
+  const { color, backgroundColor } = tones[tone];
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.banner, isFullWidth && styles.fullWidth, { backgroundColor }]}
+    >
+      {icon && <Icon name={icon} size={18} color={color} />}
+      <View style={styles.text}>
+        {Boolean(title) && (
+          <Text variant="bodyStrong" style={{ color }}>
+            {title}
+          </Text>
+        )}
+        <Text variant={title ? 'body' : 'caption'} style={{ color }}>
+          {message}
+        </Text>
+      </View>
+      {Boolean(actionLabel) && (
+        <Touchable onPress={onAction} style={styles.action}>
+          <Text variant="captionStrong" style={{ color }}>
+            {actionLabel}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: {
+    alignItems: 'center',
+    borderRadius: radius.control,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
+  fullWidth: { borderRadius: 0, paddingHorizontal: spacing.gutter, paddingVertical: 10 },
+  text: { flex: 1, gap: 2 },
+  action: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    marginVertical: -15,
+    minHeight: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE,
+  },
+});

@@ -1,0 +1,54 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { radius, spacing, tones, TOUCH_TARGET_SIZE } from '../globalStyles';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A filter or a shortcut. `hasMenu` marks one that opens a picker. */
+export const Chip = ({ label, isSelected = false, hasMenu = false, onPress }) => {
+  const { color, backgroundColor } = tones[isSelected ? 'selected' : 'neutral'];
+  const selectionProps = hasMenu ? {} : { role: 'checkbox', 'aria-checked': isSelected };
+  return (
+    <Touchable onPress={onPress} style={styles.target} {...selectionProps}>
+      <View style={[styles.chip, { backgroundColor }]}>
+        <Text variant="captionMedium" numberOfLines={1} style={[styles.label, { color }]}>
+          {label}
+        </Text>
+        {hasMenu && <Icon name="chevron-down" size={16} color={color} />}
+      </View>
+    </Touchable>
+  );
+};
+
+/** Chips that wrap, inside a form or a card. */
+export const ChipGroup = ({ children }) => <View style={styles.group}>{children}</View>;
+
+/** Chips that scroll sideways, as a page's toolbar. */
+export const ChipBar = ({ children }) => (
+  <ScrollView
+    horizontal
+    keyboardShouldPersistTaps="handled"
+    showsHorizontalScrollIndicator={false}
+    style={styles.bar}
+    contentContainerStyle={styles.barContent}
+  >
+    {children}
+  </ScrollView>
+);
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center', maxWidth: 260, minHeight: TOUCH_TARGET_SIZE },
+  chip: {
+    alignItems: 'center',
+    borderRadius: radius.pill,
+    flexDirection: 'row',
+    gap: spacing.xs,
+    minHeight: 34,
+    paddingHorizontal: 14,
+  },
+  label: { flexShrink: 1 },
+  group: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
+  barContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat, useToday } from '../../hooks/useFormat';
+import { usePlatform } from '../../hooks/usePlatform';
+import { PickerBox } from './PickerBox';
+
+/** Picks a `YYYY-MM-DD` date with the system's picker. */
+export const DateField = ({ name, rules, ...boxProps }) => {
+  const { t, i18n } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { DatePicker } = usePlatform();
+  const { field, fieldState } = useController({ name, rules });
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <PickerBox
+        icon="calendar-blank-outline"
+        text={field.value && format.date(field.value, 'weekday')}
+        placeholder={t('common.choose')}
+        error={fieldState.error?.message}
+        onPress={() => setIsOpen(true)}
+        {...boxProps}
+      />
+      {isOpen && (
+        <DatePicker
+          value={field.value || today}
+          language={i18n.language}
+          title={boxProps.label}
+          confirmLabel={t('common.done')}
+          cancelLabel={t('common.cancel')}
+          onChange={date => {
+            setIsOpen(false);
+            field.onChange(date);
+          }}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+};
