@@ -20,6 +20,8 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.js'],
   testTimeout: 60000,
+  // `findBy` and `waitFor` advance the clock, so backoff and animations take no real time.
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/removeIntlFeatures.js'],
   setupFilesAfterEnv: ['<rootDir>/test/setUpJest.js'],
   transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },

@@ -1,8 +1,17 @@
 import { configure } from '@testing-library/react-native';
 
+import { contractErrors } from './fakeApi';
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
 
+// @react-navigation/stack reads the deprecated InteractionManager, which warns in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
+
 configure({ asyncUtilTimeout: 15000 });
+
+afterEach(() => {
+  expect(contractErrors.splice(0)).toEqual([]);
+});

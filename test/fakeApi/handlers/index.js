@@ -1,0 +1,8 @@
+import { authHandlers } from './auth';
+import { chainHandlers } from './chains';
+
+/** A function per `operationId`, from `{db, user, path, query, body}` to the response's body. */
+export const HANDLERS = {
+  ...authHandlers,
+  ...chainHandlers,
+};
