@@ -66,18 +66,24 @@ def redeem_code(
     acquire_advisory_lock(session, f"sign-in:{email}")
     records = store.load_codes(session, email, get_now() - CODE_LIFETIME)
     if not records or records[-1].is_used:
-        raise RuleViolationError("code_expired", "This code has expired. Ask for a new one.")
+        raise RuleViolationError(
+            "code_expired", "This code has expired. Ask for a new one.", field="code"
+        )
 
     record = records[-1]
     if record.failed_attempt_count >= settings.sign_in_attempt_limit:
-        raise RuleViolationError("too_many_attempts", "Too many wrong codes. Ask for a new one.")
+        raise RuleViolationError(
+            "too_many_attempts", "Too many wrong codes. Ask for a new one.", field="code"
+        )
 
     if not hmac.compare_digest(record.code_hash, _hash_code(settings, email, code)):
         record.failed_attempt_count += 1
         store.save_code(session, record)
         # The error rolls the request back, and the attempt must still count.
         session.commit()
-        raise RuleViolationError("code_wrong", "This code is wrong. Check it and try again.")
+        raise RuleViolationError(
+            "code_wrong", "This code is wrong. Check it and try again.", field="code"
+        )
 
     record.is_used = True
     store.save_code(session, record)

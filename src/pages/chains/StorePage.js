@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { storeApi } from '../../api/storeApi';
+import { usePermissions } from '../../hooks/useMembership';
+import { useResource } from '../../hooks/useResource';
+import { ROUTES } from '../../navigation/routes';
+import { Card } from '../../widgets/Card';
+import { DetailRow } from '../../widgets/DetailRow';
+import { IconButton } from '../../widgets/IconButton';
+import { Page } from '../common/Page';
+import { ResourceContent } from '../common/ScrollContent';
+import { StoreStatusChip } from './StoreRow';
+
+const TEXT_FIELDS = ['address', 'city', 'externalCode'];
+
+export const StorePage = ({ navigation, route }) => {
+  const { storeId } = route.params;
+  const { t } = useTranslation();
+  const permissions = usePermissions();
+  const resource = useResource(storeApi.endpoints.getStore, storeId);
+  const store = resource.data;
+
+  const editButton = permissions.canEditChains && store && (
+    <IconButton
+      icon="pencil-outline"
+      label={t('chains.store.edit')}
+      onPress={() => navigation.navigate(ROUTES.STORE_FORM, { store })}
+    />
+  );
+
+  return (
+    <Page
+      title={store?.name ?? t('chains.store.title')}
+      subtitle={store?.chainName}
+      resource={resource}
+      headerActions={editButton}
+    >
+      <ResourceContent resource={resource}>
+        {() => (
+          <Card>
+            <DetailRow label={t('chains.store.status')}>
+              <StoreStatusChip status={store.status} />
+            </DetailRow>
+            {TEXT_FIELDS.filter(field => store[field]).map(field => (
+              <DetailRow key={field} label={t(`chains.store.${field}`)} value={store[field]} />
+            ))}
+          </Card>
+        )}
+      </ResourceContent>
+    </Page>
+  );
+};

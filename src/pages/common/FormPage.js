@@ -1,0 +1,57 @@
+import { FormProvider, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../globalStyles';
+import { ActionBar } from '../../widgets/ActionBar';
+import { Banner } from '../../widgets/Banner';
+import { Button } from '../../widgets/Button';
+import { Page } from './Page';
+import { ScrollContent } from './ScrollContent';
+
+/**
+ * A full-screen form. `form` comes from `useForm`; `onSubmit` and `isSubmitting` from `useSubmit`.
+ * A form whose write is queued passes its own `offlineMessage`.
+ */
+export const FormPage = ({
+  form,
+  submitLabel,
+  onSubmit,
+  isSubmitting,
+  isDestructive = false,
+  secondaryAction,
+  children,
+  ...pageProps
+}) => {
+  const { t } = useTranslation();
+  const formError = useFormState({ control: form.control }).errors.root?.message;
+
+  const footer = (
+    <>
+      {Boolean(formError) && (
+        <Banner isFullWidth tone="error" icon="alert-circle" message={formError} />
+      )}
+      <ActionBar>
+        {secondaryAction}
+        <Button
+          label={submitLabel ?? t('common.save')}
+          isLoading={isSubmitting}
+          isDestructive={isDestructive}
+          onPress={() => onSubmit()}
+        />
+      </ActionBar>
+    </>
+  );
+
+  return (
+    <Page isForm offlineMessage={t('sync.offlineForm')} footer={footer} {...pageProps}>
+      <FormProvider {...form}>
+        <ScrollContent contentContainerStyle={styles.fields}>{children}</ScrollContent>
+      </FormProvider>
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg, paddingTop: spacing.md },
+});
