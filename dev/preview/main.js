@@ -1,0 +1,16 @@
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../../src/App';
+import { createBrowserPlatform } from '../platform';
+import { renderAccountButtons, signInAs } from './demoSignIn';
+
+const appProps = { platform: createBrowserPlatform(), apiUrl: `${window.location.origin}/api` };
+
+const email = new URLSearchParams(window.location.search).get('account');
+if (email) {
+  await signInAs(email, appProps);
+  window.history.replaceState(null, '', '/');
+}
+
+renderAccountButtons(document.getElementById('accounts'));
+createRoot(document.getElementById('root')).render(<App {...appProps} />);
