@@ -1,8 +1,10 @@
 import { authHandlers } from './auth';
 import { chainHandlers } from './chains';
+import { teamHandlers } from './team';
 
 /** A function per `operationId`, from `{db, user, path, query, body}` to the response's body. */
 export const HANDLERS = {
   ...authHandlers,
   ...chainHandlers,
+  ...teamHandlers,
 };
