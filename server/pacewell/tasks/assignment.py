@@ -33,19 +33,15 @@ def load_stores(session: Session, caller: Caller, store_ids: list[UUID]) -> Sequ
 def require_assignable_stores(session: Session, stores: Sequence[Store]) -> None:
     if not stores:
         message = "This chain has no active stores. Add a store first."
-        raise RuleViolationError("chain_has_no_stores", message, field="storeIds")
+        raise RuleViolationError("chain_has_no_stores", message)
     if len(stores) > MAX_STORES_PER_REQUEST:
         message = f"Choose at most {MAX_STORES_PER_REQUEST:,} stores at a time."
-        raise RuleViolationError(
-            "too_many_task_stores", message, field="storeIds", limit=MAX_STORES_PER_REQUEST
-        )
+        raise RuleViolationError("too_many_task_stores", message, limit=MAX_STORES_PER_REQUEST)
     chains = {id: session.get_one(Chain, id) for id in {store.chain_id for store in stores}}
     for store in stores:
         if store.status == StoreStatus.CLOSED or chains[store.chain_id].archived:
             message = f"{store.name} is closed or its chain is archived, so it takes no new tasks."
-            raise RuleViolationError(
-                "store_takes_no_tasks", message, field="storeIds", store=store.name
-            )
+            raise RuleViolationError("store_takes_no_tasks", message, store=store.name)
 
 
 def require_assignee(
