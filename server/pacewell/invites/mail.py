@@ -20,8 +20,8 @@ BODIES = {
     "Si no esperabas esta invitación, ignora este correo.\n",
 }
 ROLE_NAMES = {
-    Role.MANAGER: {"en": "Manager", "es": "Gerente"},
-    Role.REP: {"en": "Field representative", "es": "Representante de ventas"},
+    Role.MANAGER: {"en": "Manager", "es": "Responsable"},
+    Role.REP: {"en": "Field representative", "es": "Delegado"},
     Role.CHAIN_COORDINATOR: {"en": "Chain coordinator", "es": "Coordinador de cadena"},
     Role.STORE_EMPLOYEE: {"en": "Store employee", "es": "Empleado de farmacia"},
 }

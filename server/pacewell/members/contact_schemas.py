@@ -1,3 +1,4 @@
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -16,6 +17,7 @@ class ContactFilter(PageRequest):
     role: Role | None = None
     exclude_supplier_staff: bool = False
     exclude_self: bool = False
+    sort_by: Literal["name", "role"] = "name"
 
 
 class ContactOut(ApiModel):

@@ -9,7 +9,7 @@ from pacewell.auth.caller import Caller
 from pacewell.chains.models import Chain
 from pacewell.chains.scope import get_chain, get_store
 from pacewell.members.contact_schemas import ContactFilter, ContactOut
-from pacewell.members.models import SUPPLIER_ROLES, Member, Role, User
+from pacewell.members.models import ROLE_RANK, SUPPLIER_ROLES, Member, Role, User
 from pacewell.members.scope import select_contacts
 from pacewell.pagination import Page, fetch_page
 from pacewell.text_search import build_natural_key, build_search_condition
@@ -38,7 +38,8 @@ def list_contacts(session: Session, caller: Caller, query: ContactFilter) -> Pag
     if query.exclude_self:
         statement = statement.where(Member.id != caller.member_id)
 
-    sort_keys = [build_natural_key(User.display_name), Member.id]
+    name_keys = (build_natural_key(User.display_name), Member.id)
+    sort_keys = (ROLE_RANK, *name_keys) if query.sort_by == "role" else name_keys
     rows, cursor = fetch_page(session, statement, query, sort_keys)
     return Page(items=[ContactOut.model_validate(row) for row in rows], next_cursor=cursor)
 

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, case, func
+from sqlalchemy import Row, Select, func
 from sqlalchemy.orm import Session, contains_eager
 
 from pacewell.auth.caller import Caller
@@ -21,7 +21,7 @@ from pacewell.members.access import (
 from pacewell.members.managers import lock_team, require_another_manager
 from pacewell.members.member_schemas import MemberFilter, MemberOut
 from pacewell.members.membership import publish_member_change
-from pacewell.members.models import Member, Role, User
+from pacewell.members.models import ROLE_RANK, Member, Role, User
 from pacewell.members.scope import get_member, select_members
 from pacewell.pagination import Page, fetch_page
 from pacewell.text_search import build_natural_key, build_search_condition
@@ -29,7 +29,7 @@ from pacewell.text_search import build_natural_key, build_search_condition
 # Supplier staff, who have no chain, come first; then each chain, with its coordinators first.
 SORT_KEYS = [
     build_natural_key(func.coalesce(Chain.name, "")),
-    case(*((Member.role == role, rank) for rank, role in enumerate(Role))),
+    ROLE_RANK,
     build_natural_key(User.display_name),
     Member.id,
 ]

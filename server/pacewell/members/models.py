@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ForeignKey, Index, Text, func, text
+from sqlalchemy import ColumnElement, ForeignKey, Index, Text, case, func, text
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -71,3 +71,7 @@ class Member(Base):
 
     user: Mapped[User] = relationship(lazy="raise_on_sql")
     organisation: Mapped[Organisation] = relationship(lazy="raise_on_sql")
+
+
+# A sort key: the position of a member's role in `Role`.
+ROLE_RANK = case(*((Member.role == role, rank) for rank, role in enumerate(Role)))

@@ -66,3 +66,9 @@ def test_pages_follow_name_order(session, organisation, rep):
 
     assert get_item_values(first_page, "name") == ["Ana", "Sam Ellis"]
     assert get_item_values(second_page, "name") == ["Zoe"]
+
+
+def test_sorting_by_role_puts_coordinators_before_employees(employee, coordinator, rep):
+    uids = get_item_values(rep.get("/contacts", params={"sortBy": "role"}), "uid")
+
+    assert uids == [rep.uid, coordinator.uid, employee.uid]
