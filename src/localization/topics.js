@@ -1,6 +1,7 @@
 import chains from './strings/chains.json';
 import common from './strings/common.json';
 import signIn from './strings/signIn.json';
+import statistics from './strings/statistics.json';
 import sync from './strings/sync.json';
 
 /**
@@ -11,5 +12,6 @@ export const TOPICS = {
   chains,
   common,
   signIn,
+  statistics,
   sync,
 };

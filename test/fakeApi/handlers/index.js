@@ -1,6 +1,7 @@
 import { authHandlers } from './auth';
 import { chainHandlers } from './chains';
 import { taskHandlers } from './tasks';
+import { statisticsHandlers } from './statistics';
 import { teamHandlers } from './team';
 
 /** A function per `operationId`, from `{db, user, path, query, body}` to the response's body. */
@@ -8,5 +9,6 @@ export const HANDLERS = {
   ...authHandlers,
   ...chainHandlers,
   ...taskHandlers,
+  ...statisticsHandlers,
   ...teamHandlers,
 };
