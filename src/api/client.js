@@ -1,7 +1,7 @@
 import createClient from 'openapi-fetch';
 
 const REQUEST_TIMEOUT_MS = 15000;
-const UPLOAD_TIMEOUT_MS = 120000;
+export const UPLOAD_TIMEOUT_MS = 120000;
 
 /**
  * @typedef {object} ApiRequest

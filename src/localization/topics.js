@@ -1,3 +1,4 @@
+import attachments from './strings/attachments.json';
 import chains from './strings/chains.json';
 import common from './strings/common.json';
 import signIn from './strings/signIn.json';
@@ -9,6 +10,7 @@ import sync from './strings/sync.json';
  * `errors` are merged into `errors.<code>`.
  */
 export const TOPICS = {
+  attachments,
   chains,
   common,
   signIn,

@@ -1,3 +1,4 @@
+import { attachmentHandlers } from './attachments';
 import { authHandlers } from './auth';
 import { chainHandlers } from './chains';
 import { taskHandlers } from './tasks';
@@ -6,6 +7,7 @@ import { teamHandlers } from './team';
 
 /** A function per `operationId`, from `{db, user, path, query, body}` to the response's body. */
 export const HANDLERS = {
+  ...attachmentHandlers,
   ...authHandlers,
   ...chainHandlers,
   ...taskHandlers,
