@@ -17,6 +17,7 @@ export const createAppStore = ({ platform, apiUrl, transport }) => {
   const extra = {
     platform,
     callApi: createApiClient({ apiUrl, transport }),
+    openEventSocket: () => transport.openSocket(`${apiUrl.replace(/^http/, 'ws')}/events`),
     storage: {
       session: createVersionedStorage(platform.sessionStorage),
       queue: createVersionedStorage(platform.queueStorage),

@@ -4,12 +4,14 @@ import { sendRequest } from './sendRequest';
 
 const MAX_PAGE_SIZE = 200;
 
-/** Each resource's file adds its endpoints. A tag type is a resource of the event socket. */
+/** Each is also a resource of the event socket. */
+export const TAG_TYPES = ['member', 'invite', 'chain', 'store', 'plan', 'task', 'conversation'];
+
+/** Each resource's file adds its endpoints. */
 export const api = createApi({
   baseQuery: (request, { dispatch }) => dispatch(sendRequest(request)),
-  tagTypes: ['member', 'invite', 'chain', 'store', 'plan', 'task', 'conversation'],
+  tagTypes: TAG_TYPES,
   refetchOnMountOrArgChange: 5,
-  refetchOnReconnect: true,
   endpoints: () => ({}),
 });
 
@@ -18,6 +20,14 @@ export const buildListTag = type => ({ type, id: 'LIST' });
 
 /** The tags to invalidate after a change to one resource. */
 export const buildChangeTags = (type, id) => [{ type, id }, buildListTag(type)];
+
+/** Refetches the open queries that provide `tags`, and resolves when they have settled. */
+export const refetchQueries = tags => async dispatch => {
+  dispatch(api.util.invalidateTags(tags));
+  // An invalidation waits for the running queries, so the second round is its own refetch.
+  await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+};
 
 /**
  * Defines an endpoint for `usePagedList`.

@@ -1,8 +1,9 @@
-import { defaultSerializeQueryArgs, skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { isAccessError } from '../api/sendRequest';
+import { getCacheKey } from '../sync/responseCache';
 
 /**
  * @typedef {object} Resource
@@ -14,9 +15,7 @@ import { isAccessError } from '../api/sendRequest';
  */
 
 const useCachedResult = (endpoint, args, result) => {
-  const cacheKey =
-    args !== skipToken &&
-    defaultSerializeQueryArgs({ endpointName: endpoint.name, queryArgs: args });
+  const cacheKey = args !== skipToken && getCacheKey(endpoint, args);
   const cached = useSelector(state =>
     result.currentData === undefined ? state.responseCache[cacheKey] : undefined
   );

@@ -1,5 +1,5 @@
 import { deleteStoredWrites, saveWrites } from '../actions/writeQueueActions';
-import { api } from '../api/api';
+import { refetchQueries } from '../api/api';
 import { notificationAdded } from '../reducers/notificationReducer';
 import { uploadProgressed, writesRemoved, writesSaved } from '../reducers/writeQueueReducer';
 import { selectProfile } from '../selectors/session';
@@ -16,12 +16,7 @@ const isRefusal = ({ status }) =>
 const selectNextWrite = state =>
   selectPendingWrites(state).find(({ ownerId }) => ownerId === selectProfile(state)?.id);
 
-const refetchChangedData = write => async dispatch => {
-  dispatch(api.util.invalidateTags(WRITE_KINDS[write.kind].getTags(write)));
-  // An invalidation waits for the running queries, so two rounds cover its own refetch.
-  await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
-  await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
-};
+const refetchChangedData = write => refetchQueries(WRITE_KINDS[write.kind].getTags(write));
 
 const completeWrite = write => async dispatch => {
   await dispatch(deleteStoredWrites([write]));

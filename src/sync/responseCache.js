@@ -1,4 +1,5 @@
 import { isFulfilled, isRejectedWithValue } from '@reduxjs/toolkit';
+import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
 
 import { api } from '../api/api';
 import { isAccessError } from '../api/sendRequest';
@@ -14,6 +15,8 @@ export const MAX_CACHE_SIZE = 5_000_000;
 export const MAX_RESPONSE_COUNT = 600;
 
 const isQueryAction = action => action.meta?.arg?.queryCacheKey !== undefined;
+
+const isSearch = args => typeof args === 'object' && Boolean(args?.search);
 
 /** Returns the keys of the responses beyond the cache's limits, which are the oldest. */
 const findExcessKeys = responses => {
@@ -35,27 +38,43 @@ const evictResponses =
     await storage.cache.removeMany(keys);
   };
 
-const cacheResponse =
-  ({ payload, meta }) =>
+const saveResponses =
+  dataByKey =>
   async (dispatch, getState, { storage }) => {
-    const { queryCacheKey: key, originalArgs, direction } = meta.arg;
-    const profile = selectProfile(getState());
-    // Searches would evict the working set, and a list keeps only its first page.
-    if (!profile || originalArgs?.search || direction) return;
+    const scopeKey = buildScopeKey(selectProfile(getState()));
+    const entries = Object.entries(dataByKey).map(([key, data]) => [
+      key,
+      { data, scopeKey, size: JSON.stringify(data).length, fetchedAt: Date.now() },
+    ]);
+    const oversizedKeys = entries
+      .filter(([, { size }]) => size > MAX_RESPONSE_SIZE)
+      .map(([key]) => key);
+    const responses = Object.fromEntries(entries.filter(([key]) => !oversizedKeys.includes(key)));
 
-    const data = payload?.pages ? { pages: payload.pages.slice(0, 1) } : payload;
-    const size = JSON.stringify(data).length;
-    if (size > MAX_RESPONSE_SIZE) {
-      await dispatch(evictResponses([key]));
-      return;
-    }
-    const scopeKey = buildScopeKey(profile);
-    const responses = { [key]: { data, size, scopeKey, fetchedAt: meta.fulfilledTimeStamp } };
     dispatch(responsesCached(responses));
     await Promise.all([
       storage.cache.saveMany(responses),
-      dispatch(evictResponses(findExcessKeys(getState().responseCache))),
+      dispatch(evictResponses([...oversizedKeys, ...findExcessKeys(getState().responseCache)])),
     ]);
+  };
+
+export const getCacheKey = (endpoint, queryArgs) =>
+  defaultSerializeQueryArgs({ endpointName: endpoint.name, queryArgs });
+
+/** Caches each of `records` as the response of `endpoint` for the record's id. */
+export const cacheRecords = (endpoint, records) =>
+  saveResponses(
+    Object.fromEntries(records.map(record => [getCacheKey(endpoint, record.id), record]))
+  );
+
+const cacheQueryResult =
+  ({ payload, meta }) =>
+  async (dispatch, getState) => {
+    const { queryCacheKey, originalArgs, direction } = meta.arg;
+    // Searches would evict the working set, and a list keeps only its first page.
+    if (!selectProfile(getState()) || isSearch(originalArgs) || direction) return;
+    const data = payload?.pages ? { pages: payload.pages.slice(0, 1) } : payload;
+    await dispatch(saveResponses({ [queryCacheKey]: data }));
   };
 
 /** Loads the responses cached for the restored session, and drops any other or corrupt one. */
@@ -81,7 +100,7 @@ export const restoreResponseCache =
 export const addResponseCacheListeners = startListening => {
   startListening({
     predicate: action => isFulfilled(action) && isQueryAction(action),
-    effect: (action, { dispatch }) => dispatch(cacheResponse(action)),
+    effect: (action, { dispatch }) => dispatch(cacheQueryResult(action)),
   });
   startListening({
     predicate: action =>
