@@ -2,7 +2,7 @@
 
 import os
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import AbstractContextManager, contextmanager
 from uuid import uuid4
 
 import psycopg
@@ -36,10 +36,26 @@ def prepare_database(database_url: str) -> None:
 @contextmanager
 def create_temporary_database() -> Iterator[str]:
     """Yield the address of a new, migrated database beside DATABASE_URL, and drop it afterwards."""
+    with create_empty_database() as database_url:
+        migrate_database(database_url)
+        yield database_url
+
+
+def create_empty_database() -> AbstractContextManager[str]:
+    return create_database_copy(build_sibling_url(get_database_url(), "template1"))
+
+
+@contextmanager
+def create_database_copy(source_url: str) -> Iterator[str]:
+    """Yield the address of a temporary copy of `source_url`, which must have no connections."""
     name = f"pacewell_temporary_{uuid4().hex[:12]}"
-    database_url = build_sibling_url(get_database_url(), name)
+    database_url = build_sibling_url(source_url, name)
+    statement = sql.SQL("CREATE DATABASE {} TEMPLATE {}").format(
+        sql.Identifier(name), sql.Identifier(str(make_url(source_url).database))
+    )
     try:
-        prepare_database(database_url)
+        with connect_to_server(source_url) as connection:
+            connection.execute(statement)
         yield database_url
     finally:
         drop_database(database_url)

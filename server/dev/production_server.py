@@ -2,6 +2,7 @@
 
 import json
 import os
+import re
 import secrets
 import ssl
 import subprocess
@@ -66,6 +67,11 @@ class ProductionServer:
     def read_log(self) -> str:
         return self.log_file.read_text()
 
+    def list_started_worker_pids(self) -> list[int]:
+        """Return the id of every worker that has finished starting, oldest first."""
+        pattern = r'"pid": (\d+).*Application startup complete'
+        return [int(pid) for pid in re.findall(pattern, self.read_log())]
+
 
 @contextmanager
 def run_production_server(
@@ -84,6 +90,9 @@ def run_production_server(
             "JWT_SECRET": JWT_SECRET,
             "API_PORT": str(port),
             "WORKER_COUNT": str(worker_count),
+            # One address and one manager stand for many here.
+            "SIGN_IN_HOURLY_LIMIT_PER_IP": "100000",
+            "INVITE_HOURLY_LIMIT_PER_MEMBER": "100000",
         }
         tls_context = None
         if trusted_proxies:
@@ -125,4 +134,4 @@ def _has_started(server: ProductionServer, worker_count: int) -> bool:
     log = server.read_log()
     if server.process.poll() is not None:
         raise RuntimeError(f"The server exited with status {server.process.returncode}:\n{log}")
-    return "Uvicorn running" in log and log.count("Application startup complete") >= worker_count
+    return "Uvicorn running" in log and len(server.list_started_worker_pids()) >= worker_count

@@ -1,5 +1,6 @@
 """A real SMTP server on loopback that requires TLS and a login."""
 
+import logging
 import ssl
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -13,6 +14,9 @@ from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult, Envelope, LoginPassword
 
 from dev.loopback import LOOPBACK_HOST, find_free_port
+
+# aiosmtpd logs a deprecation warning about its own code at every login.
+logging.getLogger("mail.log").setLevel(logging.ERROR)
 
 CREDENTIALS = LoginPassword(b"pacewell", b"loopback-login")
 

@@ -46,6 +46,7 @@ def create_app(
         generate_unique_id_function=lambda route: to_camel(route.name),
         # The interactive pages load scripts from a third party.
         docs=None,
+        redirect_slashes=False,
     )
     app.state.settings = settings
     app.state.mailer = mailer

@@ -40,6 +40,7 @@ def create_database_engine(settings: Settings) -> Engine:
         build_engine_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=BACKGROUND_CONNECTION_COUNT,
+        pool_pre_ping=True,
         hide_parameters=True,
         connect_args={
             **CONNECTION_OPTIONS,

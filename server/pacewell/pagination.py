@@ -7,12 +7,18 @@ from typing import Any, Generic, TypeVar
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
 from sqlalchemy import Label, Row, Select, SQLColumnExpression, literal, tuple_
+from sqlalchemy.exc import DataError
 from sqlalchemy.orm import Session
 
 from pacewell.errors import RuleViolationError
 from pacewell.schemas import ApiModel
 
 Item = TypeVar("Item")
+
+
+class InvalidCursorError(RuleViolationError):
+    def __init__(self) -> None:
+        super().__init__("invalid_cursor", "This list has changed. Load it again.")
 
 
 class Page(ApiModel, Generic[Item]):
@@ -48,7 +54,13 @@ def fetch_page(
 
     ordering = [key.desc() if is_descending else key.asc() for key in keys]
     statement = statement.add_columns(*keys).order_by(*ordering).limit(page_request.limit + 1)
-    rows = session.execute(statement).all()
+    try:
+        rows = session.execute(statement).all()
+    except DataError as cause:
+        # The cursor holds a value that its column cannot: NUL, or a number out of range.
+        if page_request.cursor:
+            raise InvalidCursorError from cause
+        raise
     if len(rows) <= page_request.limit:
         return rows, None
     last_row = rows[page_request.limit - 1]
@@ -56,12 +68,8 @@ def fetch_page(
 
 
 def _decode_cursor(cursor: str, key_types: list[type]) -> list[object]:
-    error = RuleViolationError("invalid_cursor", "This list has changed. Load it again.")
     try:
         pairs = zip(key_types, from_json(urlsafe_b64decode(cursor)), strict=True)
-        values: list[object] = [TypeAdapter(kind).validate_python(value) for kind, value in pairs]
+        return [TypeAdapter(kind).validate_python(value) for kind, value in pairs]
     except (ValueError, TypeError) as cause:
-        raise error from cause
-    if any("\x00" in str(value) for value in values):
-        raise error
-    return values
+        raise InvalidCursorError from cause

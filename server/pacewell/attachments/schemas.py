@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 
 from pydantic import AfterValidator, Field, StringConstraints
 
+from pacewell.attachments.content import MAX_BASE64_LENGTH
 from pacewell.attachments.models import ParentType
 from pacewell.schemas import ApiModel, ShortText
 
@@ -27,7 +28,11 @@ class AttachmentCreate(ApiModel):
     parent_type: ParentType
     name: FileName
     mime: ShortText = Field(default="", description="Only tells CSV from plain text")
-    data: str = Field(description="Base64 of at most 716,800 bytes")
+    # `decode_data` enforces the length, so that an oversized file gets its own error.
+    data: str = Field(
+        description="Base64 of at most 716,800 bytes",
+        json_schema_extra={"maxLength": MAX_BASE64_LENGTH},
+    )
 
 
 class AttachmentOut(ApiModel):

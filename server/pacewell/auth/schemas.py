@@ -17,7 +17,9 @@ class CodeOut(ApiModel):
 
 
 class CodeVerification(CodeRequest):
-    code: Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[0-9]{6}$")]
+    code: Annotated[
+        str, StringConstraints(strip_whitespace=True, max_length=6, pattern=r"^[0-9]{6}$")
+    ]
 
 
 class SignInOut(ApiModel):

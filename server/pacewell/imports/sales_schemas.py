@@ -1,4 +1,5 @@
 import datetime
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
@@ -16,7 +17,7 @@ class SalesUploadForm(UploadForm):
     date_column: ColumnChoice = None
     value_column: ColumnChoice = None
     product_column: ColumnChoice = None
-    included_products: list[str] | None = Field(
+    included_products: list[Annotated[str, Field(max_length=2**20)]] | None = Field(
         default=None,
         max_length=1000,
         description="A value can hold several names, one per line, since a form has 1,000 fields",

@@ -8,7 +8,9 @@ from pacewell.members.models import Role
 from pacewell.organisations.schemas import OrganisationOut
 from pacewell.schemas import ApiModel, Language, Name, UpdateModel, declare_omittable
 
-Phone = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[0-9+() .-]{5,30}$")]
+Phone = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=30, pattern=r"^[0-9+() .-]{5,30}$")
+]
 
 
 class MembershipOut(ApiModel):

@@ -7,6 +7,7 @@ from uuid import uuid4
 import pytest
 from fastapi.routing import APIRoute
 from fastapi.testclient import TestClient
+from sqlalchemy import func, select
 
 from dev.loopback import LOOPBACK_HOST, find_free_port, wait_until
 from pacewell.app import create_app
@@ -94,6 +95,15 @@ def test_unreachable_database_answers_503(create_client):
 
     with create_client(database_url=database_url) as client:
         assert get_error(client.get("/health")) == (503, "server_unavailable")
+
+
+def test_connection_lost_while_idle_is_replaced(create_client, session):
+    with create_client() as client:
+        with client.app.state.session_factory() as pooled_session:
+            backend_pid = pooled_session.scalar(select(func.pg_backend_pid()))
+        session.execute(select(func.pg_terminate_backend(backend_pid, 5000)))
+
+        assert client.get("/health").status_code == 200
 
 
 def test_stalled_mail_server_leaves_connections_for_other_requests(create_client):

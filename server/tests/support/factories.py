@@ -1,7 +1,6 @@
 """Functions that commit one record each, with valid defaults."""
 
-from uuid import uuid4
-
+from dev.examples.requests import generate_email
 from pacewell.chains.models import Chain, Store
 from pacewell.members.models import Member, User
 from pacewell.organisations.models import Organisation
@@ -11,10 +10,6 @@ def save_record(session, record):
     session.add(record)
     session.commit()
     return record
-
-
-def generate_email():
-    return f"user-{uuid4().hex[:12]}@example.com"
 
 
 def create_organisation(session, name="Alder Pharma", time_zone="UTC"):
