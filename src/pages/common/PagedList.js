@@ -5,6 +5,7 @@ import { colors, radius, spacing } from '../../globalStyles';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { Button } from '../../widgets/Button';
 import { EmptyState } from '../../widgets/EmptyState';
+import { SectionHeader } from '../../widgets/SectionHeader';
 import { LoadState } from './LoadState';
 
 const FLOATING_BUTTON_CLEARANCE = 88;
@@ -33,6 +34,7 @@ const NextPageStatus = ({ list }) => {
  * @param {(item, index) => import('react').ReactNode} props.renderItem
  * @param {object[]} [props.items] Replaces `list.items`, for instance to add queued writes.
  * @param {'rows' | 'cards'} [props.layout] Rows join into one card; cards stand apart.
+ * @param {(item) => string} [props.getSectionTitle] Groups consecutive items under a heading.
  * @param {string} [props.search] With it, an empty list reads "No results".
  */
 export const PagedList = ({
@@ -40,6 +42,7 @@ export const PagedList = ({
   items = list.items,
   renderItem,
   layout = 'rows',
+  getSectionTitle,
   emptyState,
   search,
   header,
@@ -60,17 +63,29 @@ export const PagedList = ({
     );
   };
 
-  const getItemStyle = index =>
-    layout === 'cards'
-      ? styles.card
-      : [styles.row, index === 0 && styles.firstRow, index === items.length - 1 && styles.lastRow];
+  const isSameSection = (item, neighbour) =>
+    neighbour !== undefined && getSectionTitle?.(item) === getSectionTitle?.(neighbour);
+
+  const renderListItem = ({ item, index }) => {
+    const isFirst = !isSameSection(item, items[index - 1]);
+    const isLast = !isSameSection(item, items[index + 1]);
+    const rowStyle = [styles.row, isFirst && styles.firstRow, isLast && styles.lastRow];
+    return (
+      <View>
+        {isFirst && getSectionTitle && (
+          <View style={[styles.sectionHeader, index > 0 && styles.laterSectionHeader]}>
+            <SectionHeader title={getSectionTitle(item)} />
+          </View>
+        )}
+        <View style={layout === 'cards' ? styles.card : rowStyle}>{renderItem(item, index)}</View>
+      </View>
+    );
+  };
 
   return (
     <FlatList
       data={items}
-      renderItem={({ item, index }) => (
-        <View style={getItemStyle(index)}>{renderItem(item, index)}</View>
-      )}
+      renderItem={renderListItem}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={renderEmptyContent()}
@@ -92,6 +107,8 @@ const styles = StyleSheet.create({
   aboveFloatingButton: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   header: { gap: spacing.md, marginBottom: spacing.md },
   footer: { padding: spacing.lg },
+  sectionHeader: { marginBottom: spacing.sm },
+  laterSectionHeader: { marginTop: spacing.lg },
   card: { marginBottom: spacing.md },
   row: {
     backgroundColor: colors.surface,
