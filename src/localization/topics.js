@@ -4,6 +4,7 @@ import common from './strings/common.json';
 import signIn from './strings/signIn.json';
 import statistics from './strings/statistics.json';
 import sync from './strings/sync.json';
+import tasks from './strings/tasks.json';
 
 /**
  * Each topic holds `{en, es}`. A string's key is `topic.name`, except that every topic's
@@ -16,4 +17,5 @@ export const TOPICS = {
   signIn,
   statistics,
   sync,
+  tasks,
 };

@@ -7,6 +7,7 @@ import { colors, typography } from '../globalStyles';
 import { usePermissions } from '../hooks/useMembership';
 import { ChainsPage } from '../pages/chains/ChainsPage';
 import { MorePage } from '../pages/more/MorePage';
+import { TasksPage } from '../pages/tasks/TasksPage';
 import { Icon } from '../widgets/Icon';
 import { ROUTES } from './routes';
 
@@ -17,6 +18,7 @@ const TAB_BAR_HEIGHT = 58;
 // `icon` is the filled glyph of the selected tab; the others show its outline.
 const TABS = [
   { name: ROUTES.CHAINS, component: ChainsPage, key: 'chains', icon: 'store' },
+  { name: ROUTES.TASKS, component: TasksPage, key: 'tasks', icon: 'clipboard-check' },
   { name: ROUTES.MORE, component: MorePage, key: 'more', icon: 'dots-horizontal-circle' },
 ];
 

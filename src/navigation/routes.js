@@ -24,6 +24,13 @@ export const ROUTES = {
   // Uploads
 
   // Tasks
+  TASK: 'Task',
+  STORE_TASKS: 'StoreTasks',
+  NEW_TASK: 'NewTask',
+  EDIT_TASK: 'EditTask',
+  REASSIGN_TASK: 'ReassignTask',
+  SUBMIT_PROOF: 'SubmitProof',
+  REJECT_TASK: 'RejectTask',
 
   // Messages
 

@@ -3,6 +3,7 @@ import { CreateOrganisationPage } from '../pages/signIn/CreateOrganisationPage';
 import { SignInCodePage } from '../pages/signIn/SignInCodePage';
 import { SignInPage } from '../pages/signIn/SignInPage';
 import { WriteQueuePage } from '../pages/sync/WriteQueuePage';
+import { TASK_SCREENS } from '../pages/tasks/screens';
 import { ROUTES } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -19,6 +20,7 @@ const WORKSPACE_SCREENS = [
   { name: ROUTES.TABS, component: TabNavigator },
   { name: ROUTES.WRITE_QUEUE, component: WriteQueuePage },
   ...CHAIN_SCREENS,
+  ...TASK_SCREENS,
 ];
 
 /** Returns the screens that `profile` can reach. The first one opens. */

@@ -9,6 +9,7 @@ import { DetailRow } from '../../widgets/DetailRow';
 import { IconButton } from '../../widgets/IconButton';
 import { Page } from '../common/Page';
 import { ResourceContent } from '../common/ScrollContent';
+import { StoreTasksCard } from '../tasks/StoreTasksCard';
 import { StoreStatusChip } from './StoreRow';
 
 const TEXT_FIELDS = ['address', 'city', 'externalCode'];
@@ -37,14 +38,17 @@ export const StorePage = ({ navigation, route }) => {
     >
       <ResourceContent resource={resource}>
         {() => (
-          <Card>
-            <DetailRow label={t('chains.store.status')}>
-              <StoreStatusChip status={store.status} />
-            </DetailRow>
-            {TEXT_FIELDS.filter(field => store[field]).map(field => (
-              <DetailRow key={field} label={t(`chains.store.${field}`)} value={store[field]} />
-            ))}
-          </Card>
+          <>
+            <Card>
+              <DetailRow label={t('chains.store.status')}>
+                <StoreStatusChip status={store.status} />
+              </DetailRow>
+              {TEXT_FIELDS.filter(field => store[field]).map(field => (
+                <DetailRow key={field} label={t(`chains.store.${field}`)} value={store[field]} />
+              ))}
+            </Card>
+            <StoreTasksCard store={store} />
+          </>
         )}
       </ResourceContent>
     </Page>

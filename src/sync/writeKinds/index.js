@@ -1,3 +1,5 @@
+import { taskStatusWriteKind } from './taskStatus';
+
 /**
  * @typedef {object} WriteKind
  * @property {string} icon
@@ -15,4 +17,6 @@
  * The keys are stored on the phone: never rename one.
  * @type {Record<string, WriteKind>}
  */
-export const WRITE_KINDS = {};
+export const WRITE_KINDS = {
+  taskStatus: taskStatusWriteKind,
+};

@@ -1,4 +1,5 @@
 import { addRecord, buildPage, FakeApiError, getRecord, getTimestamp } from '../records';
+import { claimAttachments } from './attachments';
 
 const DONE_STATUSES = ['approved', 'cancelled'];
 
@@ -117,7 +118,7 @@ const changeTaskStatus = call => {
     note,
     actorUid: user.membership.uid,
     actorName: user.name,
-    attachments: attachmentIds.map(id => getRecord(db.attachments, id)),
+    attachments: claimAttachments(db, attachmentIds, task.id),
     createdAt: getTimestamp(),
   });
   const rejectReason = status === 'submitted' ? null : (reason ?? task.rejectReason);

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../globalStyles';
+import { useFormat } from '../../hooks/useFormat';
+import { useMembership } from '../../hooks/useMembership';
+import { Avatar } from '../../widgets/Avatar';
+import { Card } from '../../widgets/Card';
+import { SectionHeader } from '../../widgets/SectionHeader';
+import { Text } from '../../widgets/Text';
+import { findLatestSubmission } from '../../utilities/taskEvents';
+import { EventContent } from './EventContent';
+import { TASK_STATUS_APPEARANCES } from './taskAppearance';
+import { buildTaskHistory, describeEvent } from './taskHistory';
+
+/** Who did what and when, newest first. The latest proof has a card of its own. */
+export const TaskHistoryCard = ({ task }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const ownUid = useMembership().uid;
+  const latestSubmissionId = findLatestSubmission(task)?.id;
+
+  const renderEvent = event => (
+    <View key={event.id} style={styles.event}>
+      <Avatar size={32} {...TASK_STATUS_APPEARANCES[event.status]} />
+      <View style={styles.text}>
+        <View>
+          <Text variant="bodyMedium">{describeEvent(event, { ownUid, t, format })}</Text>
+          <Text variant="caption" color="secondaryText">
+            {format.timestamp(event.createdAt)}
+          </Text>
+        </View>
+        {event.id !== latestSubmissionId && <EventContent event={event} thumbnailSize={64} />}
+      </View>
+    </View>
+  );
+
+  return (
+    <Card style={styles.card}>
+      <SectionHeader title={t('tasks.history')} />
+      {buildTaskHistory(task).reverse().map(renderEvent)}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  event: { flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radius, spacing } from '../../globalStyles';
+import { Icon } from '../../widgets/Icon';
+import { Text } from '../../widgets/Text';
+import { buildTaskSteps } from './taskSteps';
+
+const MARKER_SIZE = 26;
+const DONE_MARKER = { icon: 'check', color: colors.onTrackBar };
+const ACTIVE_MARKER = { icon: 'circle-medium', color: colors.info };
+const CURRENT_MARKERS = {
+  approved: DONE_MARKER,
+  rejected: { icon: 'close', color: colors.error },
+  cancelled: { icon: 'cancel', color: colors.secondaryText },
+};
+
+const Marker = ({ status, state }) => {
+  if (state === 'upcoming') return <View style={[styles.marker, styles.upcomingMarker]} />;
+  const { icon, color } =
+    state === 'done' ? DONE_MARKER : (CURRENT_MARKERS[status] ?? ACTIVE_MARKER);
+  return (
+    <View style={[styles.marker, { backgroundColor: color }]}>
+      <Icon name={icon} size={18} color={colors.onPrimary} />
+    </View>
+  );
+};
+
+/** The line between `step` and `nextStep`. Beyond either end it is only a spacer. */
+const Connector = ({ step, nextStep }) => {
+  const isDone = step?.state === 'done' && !['upcoming', undefined].includes(nextStep?.state);
+  const color = isDone && nextStep.status !== 'cancelled' ? colors.onTrackBar : colors.border;
+  return <View style={[styles.connector, step && nextStep && { backgroundColor: color }]} />;
+};
+
+export const TaskStepper = ({ status, pastStatuses }) => {
+  const { t } = useTranslation();
+  const steps = buildTaskSteps(status, pastStatuses);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('tasks.statusLabel', { status: t(`tasks.statuses.${status}`) })}
+      style={styles.stepper}
+    >
+      {steps.map((step, index) => (
+        <View key={step.status} style={styles.step}>
+          <View style={styles.track}>
+            <Connector step={steps[index - 1]} nextStep={step} />
+            <Marker {...step} />
+            <Connector step={step} nextStep={steps[index + 1]} />
+          </View>
+          <Text
+            variant={step.state === 'current' ? 'captionStrong' : 'caption'}
+            color={step.state === 'current' ? 'text' : 'secondaryText'}
+            // Four labels share the width; the line under the stepper repeats the status at any size.
+            maxFontSizeMultiplier={1}
+            style={styles.label}
+          >
+            {t(`tasks.statuses.${step.status}`)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', marginHorizontal: -spacing.md },
+  step: { flex: 1, gap: 6 },
+  track: { alignItems: 'center', flexDirection: 'row' },
+  connector: { flex: 1, height: 2 },
+  marker: {
+    alignItems: 'center',
+    borderRadius: radius.pill,
+    height: MARKER_SIZE,
+    justifyContent: 'center',
+    width: MARKER_SIZE,
+  },
+  upcomingMarker: { borderColor: colors.inputOutline, borderWidth: 2 },
+  label: { fontSize: 12, textAlign: 'center' },
+});
