@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { planApi } from '../../api/planApi';
+import { useFormat, useToday } from '../../hooks/useFormat';
+import { useMembership, usePermissions } from '../../hooks/useMembership';
+import { useResource } from '../../hooks/useResource';
+import { Page } from '../common/Page';
+import { ResourceContent } from '../common/ScrollContent';
+import { ActivePlans } from './ActivePlans';
+
+export const DashboardPage = () => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const membership = useMembership();
+  const { canReadPlans } = usePermissions();
+  const resource = useResource(planApi.endpoints.getDashboard);
+
+  return (
+    <Page
+      title={t('common.tabs.dashboard')}
+      subtitle={format.details(membership?.organisation.name, format.date(today, 'weekday'))}
+      resource={resource}
+    >
+      <ResourceContent resource={resource} skeleton="cards">
+        {dashboard => canReadPlans && <ActivePlans dashboard={dashboard} />}
+      </ResourceContent>
+    </Page>
+  );
+};

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../globalStyles';
+import { useFormat } from '../../hooks/useFormat';
+import { ROUTES } from '../../navigation/routes';
+import { Card } from '../../widgets/Card';
+import { ProgressStatusChip } from '../../widgets/ProgressStatusChip';
+import { Text } from '../../widgets/Text';
+import { QueuedSalesNote } from '../sales/QueuedSalesNote';
+import { PlanBar } from './PlanBar';
+import { usePlanText } from './usePlanText';
+
+/**
+ * A plan in a list.
+ * @param {boolean} [props.hasPeriod] Gives its dates; otherwise, the time left.
+ * @param {boolean} [props.isRow] Drops the card's outline and the chain, for a chain's own card.
+ */
+export const PlanCard = ({ plan, hasPeriod = true, isRow = false }) => {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { describeAmounts, describeTiming } = usePlanText();
+  const isPublished = plan.status !== 'draft';
+
+  return (
+    <Card
+      onPress={() => navigation.navigate(ROUTES.PLAN, { planId: plan.id })}
+      style={isRow && styles.borderless}
+    >
+      <View style={styles.heading}>
+        <View style={styles.names}>
+          <Text variant="bodyStrong">{plan.product}</Text>
+          <Text variant="caption" color="secondaryText">
+            {format.details(
+              !isRow && plan.chainName,
+              plan.storeName,
+              hasPeriod && format.period(plan.startDate, plan.endDate),
+              (!hasPeriod || plan.status === 'closed' || plan.isReopened) && describeTiming(plan)
+            )}
+          </Text>
+        </View>
+        {isPublished && <Text variant="title">{format.percent(plan.fulfilmentPercent)}</Text>}
+      </View>
+      {isPublished && <PlanBar plan={plan} />}
+      <View style={styles.footer}>
+        <Text variant="caption" color="secondaryText" style={styles.amounts}>
+          {describeAmounts(plan)}
+        </Text>
+        <ProgressStatusChip status={plan.progressStatus} />
+      </View>
+      <QueuedSalesNote plan={plan} />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  borderless: { borderRadius: 0, borderWidth: 0, paddingVertical: spacing.md },
+  heading: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  names: { flex: 1 },
+  footer: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    justifyContent: 'space-between',
+  },
+  amounts: { flexShrink: 1 },
+});

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '../../globalStyles';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { useCellStyles } from './columns';
+
+const MISSING_TEXT = '–';
+
+const getTextProps = ({ text, isStrong, warning }) => {
+  if (warning) return { variant: 'captionStrong', color: 'warning' };
+  if (isStrong && text) return { variant: 'bodyStrong' };
+  return { variant: 'caption', color: 'secondaryText' };
+};
+
+const Figure = ({ cell }) => (
+  <View style={styles.figure}>
+    {Boolean(cell.warning) && <Icon name="alert" size={13} color={colors.warning} />}
+    <Text {...getTextProps(cell)} adjustsFontSizeToFit numberOfLines={1} style={styles.figureText}>
+      {cell.text ?? MISSING_TEXT}
+    </Text>
+  </View>
+);
+
+/**
+ * A table's row, striped by its `index`. Screen readers get it as one sentence.
+ * @param {import('./columns').Column[]} props.columns
+ */
+export const TableRow = ({ columns, row, index: rowIndex, onPress }) => {
+  const { t } = useTranslation();
+  const cellStyles = useCellStyles(columns);
+  const cells = columns.map(({ key, label, getCell }) => ({ key, label, ...getCell(row) }));
+  const Container = onPress ? Touchable : View;
+  const description = cells
+    .flatMap(({ label, text, detail, warning }, index) => [
+      index === 0 ? text : `${label}: ${text ?? t('common.noValue')}`,
+      detail,
+      warning,
+    ])
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Container
+      accessible
+      role={onPress ? 'button' : 'group'}
+      aria-label={description}
+      onPress={onPress}
+      style={[styles.row, rowIndex % 2 === 0 && styles.stripe]}
+    >
+      {cells.map((cell, index) => (
+        <View key={cell.key} style={cellStyles[index]}>
+          {index === 0 ? <Text variant="bodyMedium">{cell.text}</Text> : <Figure cell={cell} />}
+          {Boolean(cell.detail) && (
+            <Text variant="caption" color="secondaryText">
+              {cell.detail}
+            </Text>
+          )}
+        </View>
+      ))}
+    </Container>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    alignContent: 'center',
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  stripe: { backgroundColor: colors.tableStripe },
+  figure: { alignItems: 'center', flexDirection: 'row', gap: 2, maxWidth: '100%' },
+  figureText: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,50 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { spacing } from '../../globalStyles';
+
+/**
+ * The first column names the row and takes the free width. The others are right-aligned.
+ *
+ * @typedef {object} Column
+ * @property {string} key The field that the column sorts by.
+ * @property {string} label
+ * @property {number} [width] In dp, for every column but the first.
+ * @property {(row: object) => Cell} getCell
+ *
+ * @typedef {object} Cell
+ * @property {?string} text A missing text shows a dash.
+ * @property {string} [detail] A second line.
+ * @property {boolean} [isStrong]
+ * @property {string} [warning] Flags the cell; screen readers read it out.
+ */
+
+// The margins of the page and the row.
+const HORIZONTAL_INSET = 2 * (spacing.gutter + spacing.lg);
+const MIN_FIRST_COLUMN_WIDTH = 96;
+const MAX_WIDTH_SCALE = 1.3;
+
+/**
+ * Returns the style of each column's cells. Where the columns do not fit side by side, the first
+ * takes a line of its own and the second takes the free width under it.
+ * @param {Column[]} columns
+ */
+export const useCellStyles = columns => {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const requiredWidth = columns.reduce(
+    (sum, { width }) => sum + (width ?? MIN_FIRST_COLUMN_WIDTH),
+    0
+  );
+  const isStacked = requiredWidth * fontScale > windowWidth - HORIZONTAL_INSET;
+
+  return columns.map(({ width }, index) => {
+    if (index === 0) return isStacked ? styles.fullWidth : styles.flexible;
+    if (index === 1 && isStacked) return styles.flexible;
+    return [styles.fixed, { width: width * Math.min(fontScale, MAX_WIDTH_SCALE) }];
+  });
+};
+
+const styles = StyleSheet.create({
+  fullWidth: { alignItems: 'flex-start', width: '100%' },
+  flexible: { alignItems: 'flex-start', flex: 1 },
+  fixed: { alignItems: 'flex-end', paddingLeft: spacing.xs },
+});
