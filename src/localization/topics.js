@@ -1,3 +1,6 @@
+import dashboard from './strings/dashboard.json';
+import plans from './strings/plans.json';
+import sales from './strings/sales.json';
 import attachments from './strings/attachments.json';
 import chains from './strings/chains.json';
 import common from './strings/common.json';
@@ -14,6 +17,9 @@ export const TOPICS = {
   attachments,
   chains,
   common,
+  dashboard,
+  plans,
+  sales,
   signIn,
   statistics,
   sync,

@@ -8,6 +8,8 @@ import { usePermissions } from '../hooks/useMembership';
 import { ChainsPage } from '../pages/chains/ChainsPage';
 import { MorePage } from '../pages/more/MorePage';
 import { TasksPage } from '../pages/tasks/TasksPage';
+import { DashboardPage } from '../pages/dashboard/DashboardPage';
+import { PlansPage } from '../pages/plans/PlansPage';
 import { Icon } from '../widgets/Icon';
 import { ROUTES } from './routes';
 
@@ -17,7 +19,15 @@ const TAB_BAR_HEIGHT = 58;
 
 // `icon` is the filled glyph of the selected tab; the others show its outline.
 const TABS = [
+  { name: ROUTES.DASHBOARD, component: DashboardPage, key: 'dashboard', icon: 'view-dashboard' },
   { name: ROUTES.CHAINS, component: ChainsPage, key: 'chains', icon: 'store' },
+  {
+    name: ROUTES.PLANS,
+    component: PlansPage,
+    key: 'plans',
+    icon: 'chart-box',
+    permission: 'canReadPlans',
+  },
   { name: ROUTES.TASKS, component: TasksPage, key: 'tasks', icon: 'clipboard-check' },
   { name: ROUTES.MORE, component: MorePage, key: 'more', icon: 'dots-horizontal-circle' },
 ];

@@ -20,6 +20,15 @@ export const ROUTES = {
   STORE_FORM: 'StoreForm',
 
   // Plans
+  PLAN: 'Plan',
+  PLAN_FORM: 'PlanForm',
+  SCOPED_PLANS: 'ScopedPlans',
+  PLAN_STORES: 'PlanStores',
+  PLAN_STORE: 'PlanStore',
+  ENTRIES: 'Entries',
+  ENTRY: 'Entry',
+  ENTRY_FORM: 'EntryForm',
+  ENTRY_CORRECTION: 'EntryCorrection',
 
   // Uploads
 

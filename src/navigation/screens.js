@@ -1,3 +1,4 @@
+import { PLAN_SCREENS } from '../pages/plans/screens';
 import { CHAIN_SCREENS } from '../pages/chains/screens';
 import { CreateOrganisationPage } from '../pages/signIn/CreateOrganisationPage';
 import { SignInCodePage } from '../pages/signIn/SignInCodePage';
@@ -20,6 +21,7 @@ const WORKSPACE_SCREENS = [
   { name: ROUTES.TABS, component: TabNavigator },
   { name: ROUTES.WRITE_QUEUE, component: WriteQueuePage },
   ...CHAIN_SCREENS,
+  ...PLAN_SCREENS,
   ...TASK_SCREENS,
 ];
 

@@ -27,7 +27,8 @@ const StatusBanner = ({ plan, status }) => {
   const format = useFormat();
   const { canEditPlans } = usePermissions();
 
-  if (status === 'draft') return <Banner icon="eye-off-outline" message={t('plans.notice.draft')} />;
+  if (status === 'draft')
+    return <Banner icon="eye-off-outline" message={t('plans.notice.draft')} />;
   if (status === 'closed') {
     const message = t(canEditPlans ? 'plans.notice.closed' : 'errors.plan_closed');
     return <Banner icon="lock-outline" message={message} />;

@@ -1,3 +1,4 @@
+import { SALES_ENTRY_KIND, salesEntryKind } from './salesEntry';
 import { taskStatusWriteKind } from './taskStatus';
 
 /**
@@ -18,5 +19,6 @@ import { taskStatusWriteKind } from './taskStatus';
  * @type {Record<string, WriteKind>}
  */
 export const WRITE_KINDS = {
+  [SALES_ENTRY_KIND]: salesEntryKind,
   taskStatus: taskStatusWriteKind,
 };

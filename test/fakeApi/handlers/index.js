@@ -1,3 +1,5 @@
+import { planHandlers } from './plans';
+import { salesHandlers } from './sales';
 import { attachmentHandlers } from './attachments';
 import { authHandlers } from './auth';
 import { chainHandlers } from './chains';
@@ -10,6 +12,8 @@ export const HANDLERS = {
   ...attachmentHandlers,
   ...authHandlers,
   ...chainHandlers,
+  ...planHandlers,
+  ...salesHandlers,
   ...taskHandlers,
   ...statisticsHandlers,
   ...teamHandlers,

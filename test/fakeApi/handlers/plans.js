@@ -1,6 +1,7 @@
 import { sumValues } from '../../../src/utilities/amounts';
 import { addDays, countDaysBetween, getDateInZone } from '../../../src/utilities/dates';
 import { addRecord, buildPage, getRecord, getTimestamp, matchesSearch } from '../records';
+import { countTasks } from './tasks';
 
 const getToday = db => getDateInZone(db.organisations[0].timeZone);
 
@@ -100,6 +101,7 @@ const getStatusChanges = (plan, status, today) => {
 export const planHandlers = {
   getDashboard: ({ db, user }) => {
     const isEmployee = user.membership.role === 'store_employee';
+    const { openCount, overdueCount } = countTasks({ db, user, query: {} });
     const plans = isEmployee ? [] : findPlans(db, { status: 'active' });
     return {
       today: getToday(db),
@@ -107,8 +109,8 @@ export const planHandlers = {
       plans,
       activePlanCount: plans.length,
       onTrackPlanCount: plans.filter(({ isOnTrack }) => isOnTrack).length,
-      openTaskCount: 0,
-      overdueTaskCount: 0,
+      openTaskCount: openCount,
+      overdueTaskCount: overdueCount,
       unreadMessageCount: 0,
     };
   },

@@ -117,6 +117,7 @@ export const salesHandlers = {
     return presentEntry(db, addEntry(db, fields));
   },
   getEntry: ({ db, path }) => presentEntry(db, getRecord(db.entries, path.entryId)),
-  correctEntry: call => reviseEntry(call, 'corrected', { value: call.body.value, isCorrected: true }),
+  correctEntry: call =>
+    reviseEntry(call, 'corrected', { value: call.body.value, isCorrected: true }),
   voidEntry: call => reviseEntry(call, 'voided', { isVoided: true }),
 };
