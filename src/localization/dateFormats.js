@@ -79,6 +79,11 @@ export const createDateFormats = ({ language, t, today, deviceTimeZone }) => {
     timestampDay: formatTimestampDay,
     /** "Today 9:14" */
     timestamp: timestamp => `${formatTimestampDay(timestamp)} ${formatTime(timestamp)}`,
+    /** "9:14" today, else "Yesterday" or "7 Mar" */
+    timeOrDay: timestamp =>
+      toDeviceTime(timestamp).isSame(Date.now(), 'day')
+        ? formatTime(timestamp)
+        : formatTimestampDay(timestamp),
     /** "5 minutes ago" */
     age: timestamp => moment(Math.min(timestamp, Date.now())).locale(language).fromNow(),
   };

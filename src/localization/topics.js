@@ -1,6 +1,7 @@
 import dashboard from './strings/dashboard.json';
 import plans from './strings/plans.json';
 import sales from './strings/sales.json';
+import messages from './strings/messages.json';
 import attachments from './strings/attachments.json';
 import chains from './strings/chains.json';
 import common from './strings/common.json';
@@ -20,6 +21,7 @@ export const TOPICS = {
   dashboard,
   plans,
   sales,
+  messages,
   signIn,
   statistics,
   sync,

@@ -42,6 +42,9 @@ export const ROUTES = {
   REJECT_TASK: 'RejectTask',
 
   // Messages
+  CONVERSATIONS: 'Conversations',
+  CONVERSATION: 'Conversation',
+  NEW_CONVERSATION: 'NewConversation',
 
   // Team and profile
 

@@ -1,4 +1,5 @@
 import { PLAN_SCREENS } from '../pages/plans/screens';
+import { MESSAGE_SCREENS } from '../pages/messages/screens';
 import { CHAIN_SCREENS } from '../pages/chains/screens';
 import { CreateOrganisationPage } from '../pages/signIn/CreateOrganisationPage';
 import { SignInCodePage } from '../pages/signIn/SignInCodePage';
@@ -23,6 +24,7 @@ const WORKSPACE_SCREENS = [
   ...CHAIN_SCREENS,
   ...PLAN_SCREENS,
   ...TASK_SCREENS,
+  ...MESSAGE_SCREENS,
 ];
 
 /** Returns the screens that `profile` can reach. The first one opens. */

@@ -1,7 +1,10 @@
 // What a user needs offline without having opened it. Arguments match those of the pages.
 
 import { chainApi } from '../api/chainApi';
+import { messageApi } from '../api/messageApi';
 import { taskApi } from '../api/taskApi';
+
+const RECENT_CONVERSATION_COUNT = 10;
 
 /** @param {import('./prefetcher').PrefetchContext} context */
 const prefetchChains = async ({ fetchQuery, cacheRecords }) => {
@@ -15,4 +18,13 @@ const prefetchOpenTasks = async ({ fetchQuery, membership }) => {
   await fetchQuery(taskApi.endpoints.listTasks, { status: 'open' });
 };
 
-export const WORKING_SET = [prefetchChains, prefetchOpenTasks];
+const prefetchRecentConversations = async ({ fetchQuery, cacheRecords }) => {
+  const page = await fetchQuery(messageApi.endpoints.listConversations, {});
+  const conversations = page?.items ?? [];
+  await cacheRecords(messageApi.endpoints.getConversation, conversations);
+  for (const { id } of conversations.slice(0, RECENT_CONVERSATION_COUNT)) {
+    await fetchQuery(messageApi.endpoints.listMessages, id);
+  }
+};
+
+export const WORKING_SET = [prefetchChains, prefetchOpenTasks, prefetchRecentConversations];

@@ -28,7 +28,17 @@ const ProgressCard = () => (
   </Card>
 );
 
+const Bubble = ({ width, isOwn }) => (
+  <Card style={{ alignSelf: isOwn ? 'flex-end' : 'flex-start', width }}>
+    <Block />
+    <Block width="40%" height={10} />
+  </Card>
+);
+
 const SHAPES = {
+  bubbles: ['60%', '70%', '45%', '55%'].map((width, index) => (
+    <Bubble key={width} width={width} isOwn={index % 2 === 1} />
+  )),
   cardRows: <Rows rowCount={2} />,
   rows: (
     <Card isFlush>

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../globalStyles';
 import { Header } from '../../widgets/Header';
 import { IconButton } from '../../widgets/IconButton';
+import { MessagesButton } from '../messages/MessagesButton';
 import { ConnectionStatusButton } from './ConnectionStatusButton';
 import { StaleDataBanner } from './StaleDataBanner';
 
@@ -58,6 +59,7 @@ export const Page = ({
     >
       <Header title={title} subtitle={subtitle} leading={backButton}>
         {hasConnectionStatus && <ConnectionStatusButton />}
+        {isTab && <MessagesButton />}
         {headerActions}
       </Header>
       <StaleDataBanner resource={resource} offlineMessage={offlineMessage} />

@@ -10,7 +10,7 @@ import { LoadState } from './LoadState';
 
 const FLOATING_BUTTON_CLEARANCE = 88;
 
-const NextPageStatus = ({ list }) => {
+export const NextPageStatus = ({ list }) => {
   const { t } = useTranslation();
   if (!list.hasNextPage) return null;
   return list.isFetching ? (

@@ -1,5 +1,6 @@
 import { SALES_ENTRY_KIND, salesEntryKind } from './salesEntry';
 import { taskStatusWriteKind } from './taskStatus';
+import { messageWriteKind } from './message';
 
 /**
  * @typedef {object} WriteKind
@@ -21,4 +22,5 @@ import { taskStatusWriteKind } from './taskStatus';
 export const WRITE_KINDS = {
   [SALES_ENTRY_KIND]: salesEntryKind,
   taskStatus: taskStatusWriteKind,
+  message: messageWriteKind,
 };

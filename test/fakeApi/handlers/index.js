@@ -1,5 +1,6 @@
 import { planHandlers } from './plans';
 import { salesHandlers } from './sales';
+import { messageHandlers } from './messages';
 import { attachmentHandlers } from './attachments';
 import { authHandlers } from './auth';
 import { chainHandlers } from './chains';
@@ -14,6 +15,7 @@ export const HANDLERS = {
   ...chainHandlers,
   ...planHandlers,
   ...salesHandlers,
+  ...messageHandlers,
   ...taskHandlers,
   ...statisticsHandlers,
   ...teamHandlers,

@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../globalStyles';
+import { useFormat } from '../../hooks/useFormat';
+import { useMembership } from '../../hooks/useMembership';
+import { Avatar } from '../../widgets/Avatar';
+import { CountBadge } from '../../widgets/CountBadge';
+import { Text } from '../../widgets/Text';
+import { Touchable } from '../../widgets/Touchable';
+import { WriteStatusChip } from '../../widgets/WriteStatusChip';
+import { useDraftText } from './useDraftText';
+import { useQueuedMessages } from './useMessages';
+
+/** Returns the line under the title: a draft, else a queued message, else the last one sent. */
+const usePreview = ({ id, taskId, lastMessage }, write) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { uid } = useMembership();
+  const [draftText] = useDraftText(id);
+  const describeContent = (text, count) => text || t('messages.attachmentCount', { count });
+
+  if (write) {
+    const { text, attachments } = write.payload;
+    return `${t('common.you')}: ${describeContent(text, attachments.length)}`;
+  }
+  if (draftText.trim()) return `${t('messages.draft')}: ${draftText}`;
+  if (!lastMessage) return t('messages.noMessages.title');
+
+  const content = describeContent(lastMessage.text, lastMessage.attachmentCount);
+  if (lastMessage.senderUid === uid) return `${t('common.you')}: ${content}`;
+  return taskId ? `${format.personName(lastMessage.senderName)}: ${content}` : content;
+};
+
+export const ConversationRow = ({ conversation, onPress }) => {
+  const { id, taskId, storeName, chainName, unreadCount, lastMessageAt } = conversation;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [write] = useQueuedMessages(id);
+  const preview = usePreview(conversation, write);
+
+  const title = format.personName(conversation.title);
+  const context = format.details(storeName, chainName);
+  const isUnread = unreadCount > 0;
+  const timestamp = write?.createdAt ?? lastMessageAt;
+  const time = timestamp && format.timeOrDay(timestamp);
+  const label = [
+    title,
+    context,
+    isUnread && t('messages.unreadCount', { count: unreadCount }),
+    write && write.status !== 'sent' && t(`sync.status.${write.status}`),
+    preview,
+    time,
+  ];
+
+  return (
+    <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+      <Avatar name={title} icon={taskId && 'clipboard-check-outline'} />
+      <View style={styles.text}>
+        <View style={styles.line}>
+          <Text
+            variant={isUnread ? 'bodyStrong' : 'bodyMedium'}
+            numberOfLines={1}
+            style={styles.grow}
+          >
+            {title}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {time}
+          </Text>
+        </View>
+        {Boolean(context) && (
+          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            {context}
+          </Text>
+        )}
+        <View style={styles.line}>
+          <Text color={isUnread ? 'text' : 'secondaryText'} numberOfLines={1} style={styles.grow}>
+            {preview.replace(/\s+/g, ' ')}
+          </Text>
+          <WriteStatusChip status={write?.status} />
+          <CountBadge count={unreadCount} />
+        </View>
+      </View>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 2 },
+  line: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
+  grow: { flex: 1 },
+});

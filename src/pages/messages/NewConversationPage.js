@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { contactApi } from '../../api/contactApi';
+import { useOpenDirectConversationMutation } from '../../api/messageApi';
+import { colors } from '../../globalStyles';
+import { useAction } from '../../hooks/useAction';
+import { useFormat } from '../../hooks/useFormat';
+import { usePagedList } from '../../hooks/useResource';
+import { useSearch } from '../../hooks/useSearch';
+import { ROUTES } from '../../navigation/routes';
+import { Avatar } from '../../widgets/Avatar';
+import { EmptyState } from '../../widgets/EmptyState';
+import { ListRow } from '../../widgets/ListRow';
+import { SearchField } from '../../widgets/SearchField';
+import { Page } from '../common/Page';
+import { PagedList } from '../common/PagedList';
+
+export const NewConversationPage = ({ navigation }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { search, searchFieldProps } = useSearch();
+  const list = usePagedList(contactApi.endpoints.listContacts, { search, excludeSelf: true });
+  const [openConversation, { originalArgs }] = useOpenDirectConversationMutation();
+
+  const [selectContact, isOpening] = useAction(async memberUid => {
+    const { id: conversationId, title } = await openConversation({ memberUid }).unwrap();
+    if (!navigation.isFocused()) return;
+    navigation.replace(ROUTES.CONVERSATION, { conversationId, title, isReplying: true });
+  });
+
+  return (
+    <Page
+      isForm
+      title={t('messages.new')}
+      offlineMessage={t('messages.offlineNew')}
+      toolbar={<SearchField placeholder={t('messages.searchPeople')} {...searchFieldProps} />}
+    >
+      <PagedList
+        list={list}
+        search={search}
+        keyExtractor={({ uid }) => uid}
+        emptyState={
+          <EmptyState
+            illustration="people"
+            title={t('messages.noContacts.title')}
+            message={t('messages.noContacts.message')}
+          />
+        }
+        renderItem={({ uid, name, role, chainName }) => (
+          <ListRow
+            leading={<Avatar name={name} />}
+            title={name}
+            subtitle={format.details(t(`common.roles.${role}`), chainName)}
+            trailing={
+              isOpening &&
+              originalArgs?.memberUid === uid && (
+                <ActivityIndicator aria-hidden color={colors.primary} />
+              )
+            }
+            hasChevron={false}
+            onPress={() => selectContact(uid)}
+          />
+        )}
+      />
+    </Page>
+  );
+};
