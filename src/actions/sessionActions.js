@@ -1,15 +1,22 @@
 import { sendRequest } from '../api/sendRequest';
+import { notificationAdded } from '../reducers/notificationReducer';
 import { profileReceived, scopeChanged, signedIn, signedOut } from '../reducers/sessionReducer';
 import { buildScopeKey, selectProfile } from '../selectors/session';
 import { selectUnsentWrites, selectWrites } from '../selectors/writeQueue';
 import { discardWrites } from './writeQueueActions';
 
-/** Stores `profile`. A different role or scope also clears the cache. */
+/** Stores `profile`. A different role or scope also clears the cache, and the user is told. */
 export const receiveProfile = profile => (dispatch, getState) => {
   const currentProfile = selectProfile(getState());
   if (currentProfile?.id !== profile.id) return;
-  if (buildScopeKey(profile) !== buildScopeKey(currentProfile)) dispatch(scopeChanged(profile));
-  else if (JSON.stringify(profile) !== JSON.stringify(currentProfile)) {
+  if (buildScopeKey(profile) !== buildScopeKey(currentProfile)) {
+    dispatch(scopeChanged(profile));
+    if (currentProfile.membership && !currentProfile.deletionRequestedAt) {
+      const key = profile.membership ? 'team.accessChanged' : 'team.accessRemoved';
+      const values = { organisation: currentProfile.membership.organisation.name };
+      dispatch(notificationAdded({ key, values }));
+    }
+  } else if (JSON.stringify(profile) !== JSON.stringify(currentProfile)) {
     dispatch(profileReceived(profile));
   }
 };
@@ -43,4 +50,15 @@ export const signOut =
     if (token) callApi({ method: 'DELETE', url: '/auth/session' }, token);
     await dispatch(discardWrites(writes));
     await platform.files.clearFiles();
+  };
+
+/** Requests data deletion, then signs out. Resolves to the error, if there is one. */
+export const requestDeletion =
+  successorUid =>
+  async (dispatch, getState, { callApi }) => {
+    // Not `sendRequest`, which drops the reply if another request sees the session end first.
+    const request = { method: 'POST', url: '/me/deletion', body: { successorUid } };
+    const { error } = await callApi(request, getState().session.token);
+    if (!error) await dispatch(signOut());
+    return error;
   };

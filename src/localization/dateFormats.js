@@ -77,6 +77,8 @@ export const createDateFormats = ({ language, t, today, deviceTimeZone }) => {
     time: formatTime,
     /** The day of a timestamp: "Today", "7 Mar" */
     timestampDay: formatTimestampDay,
+    /** The date of a timestamp, for use inside a sentence: "7 March" */
+    timestampDate: timestamp => formatDate(toDateString(toDeviceTime(timestamp)), 'long'),
     /** "Today 9:14" */
     timestamp: timestamp => `${formatTimestampDay(timestamp)} ${formatTime(timestamp)}`,
     /** "9:14" today, else "Yesterday" or "7 Mar" */

@@ -5,10 +5,12 @@ import messages from './strings/messages.json';
 import attachments from './strings/attachments.json';
 import chains from './strings/chains.json';
 import common from './strings/common.json';
+import profile from './strings/profile.json';
 import signIn from './strings/signIn.json';
 import statistics from './strings/statistics.json';
 import sync from './strings/sync.json';
 import tasks from './strings/tasks.json';
+import team from './strings/team.json';
 
 /**
  * Each topic holds `{en, es}`. A string's key is `topic.name`, except that every topic's
@@ -26,4 +28,9 @@ export const TOPICS = {
   statistics,
   sync,
   tasks,
+  profile,
+  signIn,
+  statistics,
+  sync,
+  team,
 };

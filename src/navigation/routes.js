@@ -47,6 +47,18 @@ export const ROUTES = {
   NEW_CONVERSATION: 'NewConversation',
 
   // Team and profile
+  TEAM: 'Team',
+  MEMBER: 'Member',
+  MEMBER_FORM: 'MemberForm',
+  INVITE_FORM: 'InviteForm',
+  CONTACTS: 'Contacts',
+  ACCEPT_INVITE: 'AcceptInvite',
+  WELCOME: 'Welcome',
+  PROFILE: 'Profile',
+  PROFILE_FORM: 'ProfileForm',
+  ORGANISATION_FORM: 'OrganisationForm',
+  DELETION: 'Deletion',
+  DELETION_PENDING: 'DeletionPending',
 
   // Sync
   WRITE_QUEUE: 'WriteQueue',

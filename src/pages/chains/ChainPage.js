@@ -19,6 +19,7 @@ import { Text } from '../../widgets/Text';
 import { Page } from '../common/Page';
 import { PreviewCard } from '../common/PreviewCard';
 import { ResourceContent } from '../common/ScrollContent';
+import { ChainContactsCard } from '../team/ChainContactsCard';
 import { StoreRow } from './StoreRow';
 
 const useToggleArchived = chain => {
@@ -109,6 +110,7 @@ export const ChainPage = ({ navigation, route }) => {
               emptyMessage={t(canEdit ? 'chains.noStores.message' : 'chains.noStores.title')}
               onSeeAll={() => navigation.navigate(ROUTES.STORES, { chain })}
             />
+            <ChainContactsCard chain={chain} />
             {Boolean(contactNote) && (
               <Card>
                 <SectionHeader title={t('chains.contactNote')} />

@@ -1,23 +1,65 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
+import { useFormat } from '../../hooks/useFormat';
+import { usePermissions } from '../../hooks/useMembership';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useSignOut } from '../../hooks/useSignOut';
+import { ROUTES } from '../../navigation/routes';
+import { selectProfile } from '../../selectors/session';
+import { Avatar } from '../../widgets/Avatar';
 import { Card } from '../../widgets/Card';
 import { Icon } from '../../widgets/Icon';
 import { ListRow } from '../../widgets/ListRow';
+import { PersonHeader } from '../../widgets/PersonHeader';
 import { Page } from '../common/Page';
 import { ScrollContent } from '../common/ScrollContent';
+import { PendingInviteBanner } from '../team/PendingInviteBanner';
 
-export const MorePage = () => {
+// A row shows the `title` and `summary` strings of its `topic`.
+const ROWS = [
+  { route: ROUTES.TEAM, topic: 'team', icon: 'account-group-outline', permission: 'canReadTeam' },
+  { route: ROUTES.PROFILE, topic: 'profile', icon: 'account-cog-outline' },
+];
+
+export const MorePage = ({ navigation }) => {
   const { t } = useTranslation();
+  const format = useFormat();
+  const permissions = usePermissions();
+  const { name, membership } = useSelector(selectProfile);
   const signOut = useSignOut();
+  const rows = ROWS.filter(({ permission }) => !permission || permissions[permission]);
 
   return (
     <Page title={t('common.tabs.more')}>
-      <ScrollContent>
+      <ScrollContent refreshControl={useRefreshControl()}>
+        <Card isFlush>
+          <PersonHeader
+            name={name}
+            subtitle={format.details(
+              t(`common.roles.${membership.role}`),
+              membership.organisation.name
+            )}
+          />
+        </Card>
+        <PendingInviteBanner />
+        <Card isFlush>
+          {rows.map(({ route, topic, icon }, index) => (
+            <ListRow
+              key={topic}
+              hasDivider={index > 0}
+              leading={<Avatar icon={icon} />}
+              title={t(`${topic}.title`)}
+              subtitle={t(`${topic}.summary`)}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </Card>
         <Card isFlush>
           <ListRow
             title={t('signIn.signOut.action')}
             leading={<Icon name="logout" />}
+            hasChevron={false}
             onPress={signOut}
           />
         </Card>

@@ -6,22 +6,43 @@ import { useDispatch, useSelector } from 'react-redux';
 import { refreshProfile } from '../../actions/sessionActions';
 import { useCreateOrganisationMutation, useUpdateProfileMutation } from '../../api/profileApi';
 import { usePlatform } from '../../hooks/usePlatform';
-import { useSignOut } from '../../hooks/useSignOut';
 import { useSubmit } from '../../hooks/useSubmit';
 import { getCountryName, getCountryOptions } from '../../localization/regions';
+import { ROUTES } from '../../navigation/routes';
 import { selectProfile } from '../../selectors/session';
 import { requireText } from '../../utilities/validation';
+import { Button } from '../../widgets/Button';
+import { Card } from '../../widgets/Card';
 import { SelectField } from '../../widgets/form/SelectField';
 import { TextField } from '../../widgets/form/TextField';
-import { OverflowMenu } from '../../widgets/OverflowMenu';
 import { Text } from '../../widgets/Text';
 import { FormPage } from '../common/FormPage';
+import { AccountMenu } from '../profile/AccountMenu';
 
-export const CreateOrganisationPage = () => {
+/** Keeps an employee who signs in before their invite arrives from creating an organisation. */
+const InviteCheckCard = ({ inviteCount, onPress }) => {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Text>
+        {t(inviteCount > 0 ? 'team.accept.waiting' : 'team.accept.checkPrompt', {
+          count: inviteCount,
+        })}
+      </Text>
+      <Button
+        variant="outlined"
+        icon="email-search-outline"
+        label={t('team.accept.check')}
+        onPress={onPress}
+      />
+    </Card>
+  );
+};
+
+export const CreateOrganisationPage = ({ navigation }) => {
   const { t, i18n } = useTranslation();
   const dispatch = useDispatch();
   const profile = useSelector(selectProfile);
-  const signOut = useSignOut();
   const { countryCode, timeZone } = usePlatform().locale.getDeviceLocale();
   const countryOptions = useMemo(() => getCountryOptions(i18n.language), [i18n.language]);
   const [updateProfile] = useUpdateProfileMutation();
@@ -42,19 +63,21 @@ export const CreateOrganisationPage = () => {
     if (!refresh.data?.membership) throw creation.error ?? refresh.error;
   });
 
-  const actions = [{ label: t('signIn.signOut.action'), icon: 'logout', onPress: signOut }];
-
   return (
     <FormPage
       form={form}
       title={t('signIn.organisation.title')}
       subtitle={profile.email}
       hasConnectionStatus={false}
-      headerActions={<OverflowMenu title={profile.email} actions={actions} />}
+      headerActions={<AccountMenu />}
       submitLabel={t('signIn.organisation.submit')}
       onSubmit={submit}
       isSubmitting={isSubmitting}
     >
+      <InviteCheckCard
+        inviteCount={profile.pendingInviteCount}
+        onPress={() => navigation.navigate(ROUTES.ACCEPT_INVITE, undefined, { pop: true })}
+      />
       <Text color="secondaryText">{t('signIn.organisation.introduction')}</Text>
       <TextField
         name="name"

@@ -1,0 +1,117 @@
+import { addMember, createWorkspace, signInToApi } from '../e2e/support/api';
+import {
+  fillField,
+  getText,
+  openApp,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../e2e/support/app';
+import { ALL_ROLES, definePageScenes, defineScene } from './support/scenes';
+
+const TEAM_ROLES = ['manager', 'rep', 'coordinator'];
+
+const openMore = ({ page, t }) => openTab(page, t('common.tabs.more'));
+
+const openTeam = async context => {
+  await openMore(context);
+  await pressButton(context.page, context.t('team.summary'));
+};
+
+const openMember = async (context, name = /^Sam Ellis/) => {
+  await openTeam(context);
+  await pressButton(context.page, name);
+};
+
+const openInvites = async context => {
+  await openTeam(context);
+  await context.page.getByRole('checkbox', { name: context.t('team.invites') }).click();
+};
+
+defineScene('more', ALL_ROLES, async context => {
+  await openMore(context);
+  await context.capture();
+});
+
+definePageScenes('team', { roles: TEAM_ROLES, requests: /api\/members(\?|$)/, open: openTeam });
+
+definePageScenes('member', { roles: TEAM_ROLES, requests: /api\/members\/./, open: openMember });
+
+definePageScenes('invites', { roles: TEAM_ROLES, requests: /api\/invites/, open: openInvites });
+
+defineScene('member-actions', ['manager'], async context => {
+  const { page, t, capture } = context;
+  await openMember(context);
+  await pressButton(page, t('team.remove.action'));
+  await capture('remove');
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('team.edit.short'));
+  await capture('form', { isWhole: true });
+  await pressButton(page, `${t('team.stores')}:`);
+  await capture('store-picker');
+});
+
+defineScene('member-leaving', ['manager'], async context => {
+  await openMember(context, /^Colin Reed/);
+  await context.capture('', { isWhole: true });
+});
+
+defineScene('invite-form', ['manager', 'coordinator'], async context => {
+  const { page, t, role, capture } = context;
+  await openTeam(context);
+  await pressButton(page, t('team.invite.action'));
+  await capture();
+  if (role === 'manager') {
+    await selectOption(page, t('team.role'), t('common.roles.store_employee'));
+    await pressButton(page, `${t('team.role')}:`);
+    await capture('role-picker');
+    await pressButton(page, t('common.close'));
+  }
+  await pressButton(page, t('team.invite.submit'));
+  await capture('invalid');
+});
+
+defineScene('contacts', ['manager', 'employee'], async ({ page, t, capture }) => {
+  await openTab(page, t('common.tabs.chains'));
+  await pressButton(page, /^North Line/);
+  await getText(page, /^Priya Nair/).waitFor();
+  await pressButton(page, t('common.seeAll'));
+  await capture();
+});
+
+defineScene('joining', [], async ({ page, request, t, capture }) => {
+  const { manager, chain, store } = await createWorkspace(request);
+  const { email } = await signInToApi(request);
+  await openApp(page, email);
+  await pressButton(page, t('common.moreActions'));
+  await capture('account-menu');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('team.accept.check'));
+  await capture('no-invites');
+
+  const scope = { role: 'store_employee', chainId: chain.id, storeIds: [store.id] };
+  await manager.post('/invites', { email, ...scope });
+  await openApp(page, email);
+  await capture('invites');
+  await pressButton(page, t('team.accept.action'));
+  await fillField(page, t('profile.phone'), 'call me');
+  await capture('welcome');
+  await pressButton(page, t('profile.welcome.submit'));
+  await capture('welcome-invalid');
+});
+
+defineScene('second-invite', [], async context => {
+  const { page, request, t, capture } = context;
+  const [own, other] = [await createWorkspace(request), await createWorkspace(request)];
+  const { email } = await addMember(request, own.manager, { name: 'Tom Whitfield', role: 'rep' });
+  await other.manager.patch(`/organisations/${other.chain.orgId}`, { name: 'Birch Labs' });
+  await other.manager.post('/invites', { email, role: 'manager' });
+  await openApp(page, email);
+  await openMore(context);
+  await capture('more');
+  await pressButton(page, t('team.accept.view'), { exact: true });
+  await capture('', { isWhole: true });
+  await pressButton(page, t('common.back'));
+  await openInvites(context);
+  await capture('team-has-none');
+});
