@@ -1,11 +1,11 @@
-import dashboard from './strings/dashboard.json';
-import plans from './strings/plans.json';
-import sales from './strings/sales.json';
-import messages from './strings/messages.json';
 import attachments from './strings/attachments.json';
 import chains from './strings/chains.json';
 import common from './strings/common.json';
+import dashboard from './strings/dashboard.json';
+import messages from './strings/messages.json';
+import plans from './strings/plans.json';
 import profile from './strings/profile.json';
+import sales from './strings/sales.json';
 import signIn from './strings/signIn.json';
 import statistics from './strings/statistics.json';
 import sync from './strings/sync.json';
@@ -21,16 +21,13 @@ export const TOPICS = {
   chains,
   common,
   dashboard,
-  plans,
-  sales,
   messages,
+  plans,
+  profile,
+  sales,
   signIn,
   statistics,
   sync,
   tasks,
-  profile,
-  signIn,
-  statistics,
-  sync,
   team,
 };
