@@ -1,0 +1,130 @@
+import { createManager } from '../e2e/support/api';
+import {
+  chooseFile,
+  fillField,
+  getText,
+  openApp,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../e2e/support/app';
+import { createCameraPhoto } from '../e2e/support/photos';
+import { buildPdf, createAssignedTask, openTask, TASK_TITLE } from '../e2e/support/tasks';
+import { ALL_ROLES, definePageScenes, defineScene } from './support/scenes';
+
+const openTasks = ({ page, t }) => openTab(page, t('common.tabs.tasks'));
+
+const pressChip = (page, name) => page.getByRole('checkbox', { name }).click();
+
+const openDemoTask = async (context, name) => {
+  await openTasks(context);
+  await pressButton(context.page, name);
+};
+
+const openMenuAction = async ({ page, t }, key) => {
+  await pressButton(page, t('common.moreActions'));
+  await pressButton(page, t(key));
+};
+
+definePageScenes('tasks', { roles: ALL_ROLES, requests: /api\/tasks\?/, open: openTasks });
+
+defineScene('tasks-filters', ['manager'], async context => {
+  const { page, t, capture } = context;
+  await openTasks(context);
+  await pressChip(page, t('tasks.statuses.done'));
+  await capture('done');
+  await pressButton(page, t('tasks.filter.anyone'));
+  await capture('assignees');
+  await page.getByRole('radio', { name: 'Tom Whitfield' }).click();
+  await capture('no-matches');
+});
+
+defineScene('tasks--empty', [], async context => {
+  await openApp(context.page, (await createManager(context.request)).email);
+  await openTasks(context);
+  await context.capture();
+});
+
+definePageScenes('task', {
+  roles: ['employee', 'manager'],
+  requests: /api\/tasks\/[\da-f-]{36}$/,
+  open: context => openDemoTask(context, /^Vitamin D window display/),
+});
+
+defineScene('task-review', ['manager'], async context => {
+  const { page, t, capture } = context;
+  await openDemoTask(context, /^Allergy range training/);
+  await capture('', { isWhole: true });
+  await pressButton(page, t('tasks.reject.open'));
+  await pressButton(page, t('tasks.reject.submit'));
+  await capture('reject');
+});
+
+defineScene('task-done', ['manager'], async context => {
+  const { page, t, capture } = context;
+  await openTasks(context);
+  await pressChip(page, t('tasks.statuses.done'));
+  await pressButton(page, /^Cold and flu end cap/);
+  await capture('approved', { isWhole: true });
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('tasks.statuses.cancelled'));
+  await capture('cancelled');
+});
+
+defineScene('task-form', ['manager', 'coordinator'], async context => {
+  const { page, t, role, capture } = context;
+  await openTasks(context);
+  await pressButton(page, t('tasks.add'));
+  await pressButton(page, t('tasks.form.create', { count: 1 }));
+  await capture('errors', { isWhole: true });
+  await fillField(page, t('tasks.form.title'), 'Hay fever counter display');
+  if (role === 'manager') await selectOption(page, t('tasks.form.chain'), 'North Line');
+  await page.getByRole('switch', { name: t('tasks.form.wholeChain') }).click();
+  await capture('whole-chain', { isWhole: true });
+});
+
+defineScene('task-edit', ['manager'], async context => {
+  const { page, t, capture } = context;
+  await openDemoTask(context, /^Vitamin D window display/);
+  await openMenuAction(context, 'tasks.form.edit');
+  await capture('', { isWhole: true });
+  await pressButton(page, t('common.close'));
+  await openMenuAction(context, 'tasks.cancel.action');
+  await capture('cancel');
+});
+
+defineScene('task-leaver', [], async ({ page, request, t, capture }) => {
+  const { manager, employee } = await createAssignedTask(request);
+  await manager.delete(`/members/${employee.uid}`);
+  await openTask(page, manager.email, t('common.tabs.tasks'));
+  await capture();
+  await pressButton(page, t('tasks.reassign.action'));
+  await capture('reassign');
+});
+
+defineScene('submit-proof', [], async ({ page, request, t, capture }) => {
+  const { manager, employee, task } = await createAssignedTask(request, { proofRequired: true });
+  await openTask(page, employee.email, t('common.tabs.tasks'));
+  await getText(page, t('tasks.history')).waitFor();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.context().setOffline(true);
+  await pressButton(page, t('tasks.start'));
+  await pressButton(page, t('tasks.proof.open'));
+  await capture('empty');
+
+  await chooseFile(page, t('tasks.proof.camera'), await createCameraPhoto(page));
+  await chooseFile(page, t('tasks.proof.file'), buildPdf(217_000));
+  await chooseFile(page, t('tasks.proof.file'), buildPdf(5 * 1024 * 1024));
+  await capture('too-large');
+
+  await pressButton(page, t('tasks.proof.submit'), { exact: true });
+  await capture('pending', { isWhole: true });
+  await pressButton(page, t('common.back'));
+  await capture('pending-list');
+
+  await pressButton(page, TASK_TITLE);
+  await manager.post(`/tasks/${task.id}/status`, { status: 'cancelled' });
+  await page.context().setOffline(false);
+  await getText(page, t('errors.task_status_conflict'), { exact: true }).waitFor();
+  await capture('not-sent', { isWhole: true });
+});
