@@ -9,6 +9,7 @@ import { OverflowMenu } from '../../widgets/OverflowMenu';
 import { Text } from '../../widgets/Text';
 import { Page } from '../common/Page';
 import { ResourceContent } from '../common/ScrollContent';
+import { TaskComments } from '../messages/TaskComments';
 import { describeDueDate, isTaskOverdue } from './dueDates';
 import { TaskHistoryCard } from './TaskHistoryCard';
 import { TaskInstructionsCard } from './TaskInstructionsCard';
@@ -77,6 +78,7 @@ export const TaskPage = ({ navigation, route }) => {
             <TaskProgressCard task={task} />
             <TaskInstructionsCard task={task} />
             <TaskProofCard task={task} resource={resource} />
+            <TaskComments task={task} />
             {task.events && <TaskHistoryCard task={task} />}
           </>
         )}

@@ -1,6 +1,7 @@
 import { sumValues } from '../../../src/utilities/amounts';
 import { addDays, countDaysBetween, getDateInZone } from '../../../src/utilities/dates';
 import { addRecord, buildPage, getRecord, getTimestamp, matchesSearch } from '../records';
+import { countUnreadMessages } from './messages';
 import { countTasks } from './tasks';
 
 const getToday = db => getDateInZone(db.organisations[0].timeZone);
@@ -111,7 +112,7 @@ export const planHandlers = {
       onTrackPlanCount: plans.filter(({ isOnTrack }) => isOnTrack).length,
       openTaskCount: openCount,
       overdueTaskCount: overdueCount,
-      unreadMessageCount: 0,
+      unreadMessageCount: countUnreadMessages({ db, user }),
     };
   },
   listPlans: ({ db, query }) => buildPage(findPlans(db, query), query),
