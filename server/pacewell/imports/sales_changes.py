@@ -17,6 +17,8 @@ from pacewell.plans.amounts import compute_percent
 from pacewell.plans.models import Plan
 from pacewell.sales.models import SalesEntry
 
+_FETCH_ROW_COUNT = 5000
+
 
 @dataclass(slots=True)
 class Overlap:
@@ -92,7 +94,8 @@ def compare_figures(session: Session, plan: Plan, figures: Figures, fingerprint:
         ~SalesEntry.is_voided,
     )
     overlaps: dict[StoreDay, Overlap] = defaultdict(Overlap)
-    for entry_id, store_id, day, value, has_same_source in session.execute(entries):
+    rows = session.execute(entries, execution_options={"yield_per": _FETCH_ROW_COUNT})
+    for entry_id, store_id, day, value, has_same_source in rows:
         figure = figures.get((store_id, day))
         if figure is not None:
             overlap = overlaps[store_id, day]

@@ -46,6 +46,20 @@ def build_plan_rules(plan: Plan) -> PlanRules:
     )
 
 
+@dataclass(slots=True)
+class RowSum:
+    value: Decimal = Decimal(0)
+    row_count: int = 0
+    # The row on which an invalid sum is reported: the last return, else the first row.
+    row_number: int = 0
+
+    def add_row(self, row_number: int, value: Decimal) -> None:
+        if value < 0 or self.row_count == 0:
+            self.row_number = row_number
+        self.value += value
+        self.row_count += 1
+
+
 class SalesRowReader:
     def __init__(
         self, plan: PlanRules, stores: StoreIndex, reading: SalesReading, report: RowReport
@@ -61,17 +75,16 @@ class SalesRowReader:
         """Return the valid figures, and account for each record in the report."""
         # A file repeats a few stores and dates on many rows.
         read_store, read_date = cache(self._read_store), cache(self._read_date)
-        read_value = cache(self._read_value)
-        values_by_row: dict[StoreDay, dict[int, Decimal]] = defaultdict(dict)
+        row_sums: dict[StoreDay, RowSum] = defaultdict(RowSum)
         incomplete_keys: set[StoreDay] = set()
 
         for record in records:
             store_cell, date_cell, value_cell, _ = record.cells
             store_id, day = read_store(store_cell), read_date(date_cell)
-            value = self._check_shape(record) or read_value(value_cell)
+            value = self._check_shape(record) or self._read_value(value_cell)
             if isinstance(store_id, UUID) and isinstance(day, date):
                 if isinstance(value, Decimal):
-                    values_by_row[store_id, day][record.number] = value
+                    row_sums[store_id, day].add_row(record.number, value)
                 else:
                     incomplete_keys.add((store_id, day))
                     self._report.errors[record.number] = value
@@ -83,23 +96,22 @@ class SalesRowReader:
                     result for result in results if isinstance(result, RowError)
                 )
 
-        for key in incomplete_keys:
-            self._report.withheld_count += len(values_by_row.pop(key, {}))
-        return self._sum_rows(values_by_row)
+        for key in incomplete_keys & row_sums.keys():
+            self._report.withheld_count += row_sums.pop(key).row_count
+        return self._round_sums(row_sums)
 
-    def _sum_rows(self, values_by_row: dict[StoreDay, dict[int, Decimal]]) -> Figures:
+    def _round_sums(self, row_sums: dict[StoreDay, RowSum]) -> Figures:
         decimal_places = get_decimal_places(self._plan.currency)
         figures: Figures = {}
-        for key, values in values_by_row.items():
-            figure = round_amount(sum(values.values(), Decimal(0)), decimal_places)
+        for key, row_sum in row_sums.items():
+            figure = round_amount(row_sum.value, decimal_places)
             if 0 <= figure <= MAX_AMOUNT:
                 figures[key] = figure
-                self._report.accepted_count += len(values)
+                self._report.accepted_count += row_sum.row_count
             else:
-                row_number = max(values, key=lambda row: values[row] * figure)
                 code = "negative_sum" if figure < 0 else "value_too_large"
-                self._report.errors[row_number] = RowError(code)
-                self._report.withheld_count += len(values) - 1
+                self._report.errors[row_sum.row_number] = RowError(code)
+                self._report.withheld_count += row_sum.row_count - 1
         return figures
 
     def _check_shape(self, record: Record) -> RowError | None:

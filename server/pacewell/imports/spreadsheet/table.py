@@ -1,8 +1,9 @@
 """Finds the table in a file: its sheet or delimiter, its header row and its data rows."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from contextlib import suppress
 from dataclasses import dataclass
+from functools import lru_cache
 from itertools import islice
 from typing import NamedTuple
 
@@ -26,6 +27,7 @@ from pacewell.imports.spreadsheet.xlsx_file import open_xlsx
 
 _SAMPLE_ROW_COUNT = 100
 _MAX_HEADER_LENGTH = 100
+_SHARED_CELL_COUNT = 10_000
 _ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of both .xls files and password-protected .xlsx files.
 _OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
@@ -35,7 +37,7 @@ class Record(NamedTuple):
     """The requested cells of a data row. `number` is the row number that a spreadsheet shows."""
 
     number: int
-    cells: list[Cell]
+    cells: tuple[Cell, ...]
     first_cell: Cell
     # An unquoted delimiter inside a CSV value shifts the cells after it.
     has_extra_cells: bool
@@ -65,6 +67,8 @@ class Table:
         blank_row: list[Cell] = [""] * (width + 1)
         can_shift = self.sheet.name is None and width < MAX_COLUMN_COUNT
         numbered_rows = enumerate(self.sheet.read_rows(), start=1)
+        # Stores, dates and products repeat, and one object for each saves memory.
+        share_cell: Callable[[Cell], Cell] = lru_cache(_SHARED_CELL_COUNT)(lambda cell: cell)
         record_count = 0
         for number, row in islice(numbered_rows, self.title_row_count + self.has_header, None):
             if row.count("") == len(row):
@@ -73,8 +77,8 @@ class Table:
             if record_count > MAX_ROW_COUNT:
                 raise build_limit_error("file_over_row_limit", MAX_ROW_COUNT)
             padded_row = row[:width] + blank_row
-            cells = [padded_row[index] for index in indexes]
-            yield Record(number, cells, row[0], can_shift and any(row[width:]))
+            cells = tuple([share_cell(padded_row[index]) for index in indexes])
+            yield Record(number, cells, share_cell(row[0]), can_shift and any(row[width:]))
 
 
 def find_tables(content: bytes, code_page: CodePage, rules: HeaderRules) -> list[Table]:
