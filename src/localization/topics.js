@@ -1,6 +1,7 @@
 import attachments from './strings/attachments.json';
 import chains from './strings/chains.json';
 import common from './strings/common.json';
+import imports from './strings/imports.json';
 import dashboard from './strings/dashboard.json';
 import messages from './strings/messages.json';
 import plans from './strings/plans.json';
@@ -20,6 +21,7 @@ export const TOPICS = {
   attachments,
   chains,
   common,
+  imports,
   dashboard,
   messages,
   plans,

@@ -31,6 +31,9 @@ export const ROUTES = {
   ENTRY_CORRECTION: 'EntryCorrection',
 
   // Uploads
+  SALES_UPLOAD: 'SalesUpload',
+  STORE_UPLOAD: 'StoreUpload',
+  UPLOAD_HISTORY: 'UploadHistory',
 
   // Tasks
   TASK: 'Task',

@@ -1,6 +1,7 @@
 import { PLAN_SCREENS } from '../pages/plans/screens';
 import { MESSAGE_SCREENS } from '../pages/messages/screens';
 import { CHAIN_SCREENS } from '../pages/chains/screens';
+import { IMPORT_SCREENS } from '../pages/imports/screens';
 import { DeletionPendingPage } from '../pages/profile/DeletionPendingPage';
 import { DELETION_SCREEN, PROFILE_SCREENS } from '../pages/profile/screens';
 import { WelcomePage } from '../pages/profile/WelcomePage';
@@ -37,6 +38,7 @@ const WORKSPACE_SCREENS = [
   { name: ROUTES.TABS, component: TabNavigator },
   { name: ROUTES.WRITE_QUEUE, component: WriteQueuePage },
   ...CHAIN_SCREENS,
+  ...IMPORT_SCREENS,
   ...PLAN_SCREENS,
   ...TASK_SCREENS,
   ...MESSAGE_SCREENS,

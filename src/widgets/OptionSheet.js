@@ -5,8 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../globalStyles';
 import { filterBySearch } from '../utilities/textSearch';
 import { Button } from './Button';
-import { Icon } from './Icon';
-import { ListRow } from './ListRow';
+import { OptionRow } from './OptionRow';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -15,17 +14,21 @@ const MIN_SEARCHABLE_COUNT = 9;
 
 /** @typedef {{value: any, label: string, detail?: string}} Option */
 
-const getMarkIcon = (isMultiple, isSelected) => {
-  if (isMultiple) return isSelected ? 'checkbox-marked' : 'checkbox-blank-outline';
-  return isSelected ? 'radiobox-marked' : 'radiobox-blank';
-};
-
 /**
  * Picks one of `options`, or several if `value` is an array. A long list can be searched.
  * @param {Option[]} props.options
  * @param {import('react').ReactNode} [props.emptyContent] Shown while there are no options.
+ * @param {boolean} [props.canSelectAll] Adds a row that ticks every option that the search matches.
  */
-export const OptionSheet = ({ title, options, value, onChange, onClose, emptyContent }) => {
+export const OptionSheet = ({
+  title,
+  options,
+  value,
+  onChange,
+  onClose,
+  emptyContent,
+  canSelectAll = false,
+}) => {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const isMultiple = Array.isArray(value);
@@ -47,21 +50,30 @@ export const OptionSheet = ({ title, options, value, onChange, onClose, emptyCon
     }
   };
 
-  const renderOption = ({ item }) => {
-    const isSelected = selectedValues.has(item.value);
-    const markColor = isSelected ? colors.primary : colors.inputOutline;
-    return (
-      <ListRow
-        role={isMultiple ? 'checkbox' : 'radio'}
-        aria-checked={isSelected}
-        title={item.label}
-        subtitle={item.detail}
-        leading={<Icon name={getMarkIcon(isMultiple, isSelected)} size={22} color={markColor} />}
-        hasChevron={false}
-        onPress={() => selectOption(item)}
-      />
-    );
+  const renderOption = ({ item }) => (
+    <OptionRow
+      option={item}
+      isMultiple={isMultiple}
+      isSelected={selectedValues.has(item.value)}
+      onPress={() => selectOption(item)}
+    />
+  );
+
+  const areMatchesSelected = matches.every(option => selectedValues.has(option.value));
+  const toggleMatches = () => {
+    const matchValues = new Set(matches.map(option => option.value));
+    const otherValues = value.filter(selected => !matchValues.has(selected));
+    onChange(areMatchesSelected ? otherValues : [...otherValues, ...matchValues]);
   };
+  const selectAllRow = canSelectAll && matches.length > 1 && (
+    <OptionRow
+      isMultiple
+      option={{ label: t(search.trim() ? 'common.selectMatches' : 'common.selectAll') }}
+      isSelected={areMatchesSelected}
+      onPress={toggleMatches}
+      style={styles.selectAll}
+    />
+  );
 
   const noMatches = (
     <Text color="secondaryText" style={styles.inset}>
@@ -76,6 +88,7 @@ export const OptionSheet = ({ title, options, value, onChange, onClose, emptyCon
           <SearchField placeholder={t('common.search')} value={search} onChangeText={setSearch} />
         </View>
       )}
+      {selectAllRow}
       <FlatList
         data={matches}
         keyExtractor={option => String(option.value)}
@@ -96,5 +109,6 @@ export const OptionSheet = ({ title, options, value, onChange, onClose, emptyCon
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  selectAll: { borderBottomWidth: 1, borderColor: colors.border },
   list: { paddingBottom: spacing.sm },
 });

@@ -19,7 +19,8 @@ const createDatabase = () =>
 
 const readBody = async request => {
   if (request.headers.get('Content-Type')?.startsWith('multipart')) {
-    return Object.fromEntries(await request.formData());
+    const { file, ...fields } = Object.fromEntries(await request.formData());
+    return { ...fields, file: { name: file.name, text: await file.text() } };
   }
   const text = await request.text();
   return text ? JSON.parse(text) : undefined;

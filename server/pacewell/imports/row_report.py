@@ -37,7 +37,7 @@ _MESSAGES = {
 
 
 @dataclass(frozen=True, slots=True)
-class RowError:
+class RowIssue:
     code: str
     params: dict[str, object] = field(default_factory=dict)
 
@@ -48,7 +48,7 @@ class RowReport:
     # Valid rows that share a store and day with an invalid one.
     withheld_count: int = 0
     ignored_counts: Counter[IgnoreReason] = field(default_factory=Counter)
-    errors: dict[int, RowError] = field(default_factory=dict)
+    errors: dict[int, RowIssue] = field(default_factory=dict)
 
     def build_schema(self) -> RowsOut:
         listed_rows = heapq.nsmallest(MAX_LISTED_ERROR_COUNT, self.errors)
@@ -71,9 +71,9 @@ def start_report(table: Table, records: list[Record]) -> RowReport:
     return report
 
 
-def build_cell_error(code: str, text: str, **params: object) -> RowError:
+def build_cell_error(code: str, text: str, **params: object) -> RowIssue:
     """Return an error that quotes the start of a cell's `text`."""
-    return RowError(code, {"text": text[:_MAX_QUOTED_LENGTH], **params})
+    return RowIssue(code, {"text": text[:_MAX_QUOTED_LENGTH], **params})
 
 
 def is_total_label(cell: Cell) -> bool:
@@ -85,6 +85,6 @@ def contains_total_label(cell: Cell) -> bool:
     return any(map(_TOTAL_LABEL.fullmatch, build_match_key(cell).split()))
 
 
-def _build_error_schema(row: int, error: RowError) -> RowErrorOut:
+def _build_error_schema(row: int, error: RowIssue) -> RowErrorOut:
     message = _MESSAGES[error.code].format(**error.params)
     return RowErrorOut(row=row, code=error.code, message=message, params=error.params)

@@ -9,7 +9,7 @@ from uuid import UUID
 
 from pacewell.imports.row_report import (
     IgnoreReason,
-    RowError,
+    RowIssue,
     RowReport,
     build_cell_error,
     contains_total_label,
@@ -93,7 +93,7 @@ class SalesRowReader:
             else:
                 results = (self._check_shape(record), store_id, day)
                 self._report.errors[record.number] = next(
-                    result for result in results if isinstance(result, RowError)
+                    result for result in results if isinstance(result, RowIssue)
                 )
 
         for key in incomplete_keys & row_sums.keys():
@@ -110,45 +110,45 @@ class SalesRowReader:
                 self._report.accepted_count += row_sum.row_count
             else:
                 code = "negative_sum" if figure < 0 else "value_too_large"
-                self._report.errors[row_sum.row_number] = RowError(code)
+                self._report.errors[row_sum.row_number] = RowIssue(code)
                 self._report.withheld_count += row_sum.row_count - 1
         return figures
 
-    def _check_shape(self, record: Record) -> RowError | None:
+    def _check_shape(self, record: Record) -> RowIssue | None:
         if record.has_extra_cells:
-            return RowError("extra_cells")
+            return RowIssue("extra_cells")
         if self._requires_product and not format_cell(record.cells[-1]):
-            return RowError("missing_product")
+            return RowIssue("missing_product")
         return None
 
-    def _read_store(self, cell: Cell) -> UUID | RowError:
+    def _read_store(self, cell: Cell) -> UUID | RowIssue:
         text = format_cell(cell)
         stores = self._stores.find_stores(cell)
         if not text:
-            return RowError("missing_store")
+            return RowIssue("missing_store")
         if len(stores) != 1:
             return build_cell_error("ambiguous_store" if stores else "unknown_store", text)
         if self._plan.store_id not in (None, stores[0].id):
             return build_cell_error("other_store", text)
         return stores[0].id
 
-    def _read_date(self, cell: Cell) -> date | RowError:
+    def _read_date(self, cell: Cell) -> date | RowIssue:
         day = parse_date(cell, self._reading.date_order or "day_first")
         if day is None:
             text = format_cell(cell)
-            return build_cell_error("invalid_date", text) if text else RowError("missing_date")
+            return build_cell_error("invalid_date", text) if text else RowIssue("missing_date")
         start_date, end_date = self._plan.start_date, self._plan.end_date
         if not start_date <= day <= end_date:
             params: dict[str, object] = {"date": day, "startDate": start_date, "endDate": end_date}
-            return RowError("date_outside_plan", params)
+            return RowIssue("date_outside_plan", params)
         return day
 
-    def _read_value(self, cell: Cell) -> Decimal | RowError:
+    def _read_value(self, cell: Cell) -> Decimal | RowIssue:
         value = parse_number(cell, self._reading.decimal_separator or ".")
         if value is None:
             text = format_cell(cell)
-            return build_cell_error("invalid_value", text) if text else RowError("missing_value")
-        return value if abs(value) <= MAX_AMOUNT else RowError("value_too_large")
+            return build_cell_error("invalid_value", text) if text else RowIssue("missing_value")
+        return value if abs(value) <= MAX_AMOUNT else RowIssue("value_too_large")
 
     def _find_ignore_reason(self, record: Record, *, is_last: bool) -> IgnoreReason | None:
         """Return why a record without a valid store and date is no error, if it is not."""

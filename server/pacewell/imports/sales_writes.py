@@ -1,6 +1,6 @@
 """Writes and reverses an upload's entries. Both need the plan's lock."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from typing import cast
 from uuid import UUID
 
@@ -19,6 +19,7 @@ from pacewell.sales.models import EntryRevision, RevisionAction, SalesEntry
 from pacewell.sales.revisions import revise_entries
 from pacewell.sales.totals import TotalsDelta, update_totals
 
+_BATCH_SIZE = 10_000
 _CREATE_STAGING_TABLE = text("""
     CREATE TEMPORARY TABLE uploaded_figures (store_id uuid, date date, value numeric)
     ON COMMIT DROP
@@ -35,8 +36,7 @@ def write_changes(
     session: Session, caller: Caller, plan: Plan, upload: SalesImport, changes: SalesChanges
 ) -> None:
     replaced_ids = [entry_id for overlap in changes.replaced for entry_id in overlap.entry_ids]
-    if replaced_ids:
-        condition = _match_entry_ids(replaced_ids)
+    for condition in _match_in_batches(replaced_ids):
         revise_entries(session, caller, plan, condition, RevisionAction.REPLACED, upload.id)
     _insert_entries(session, upload, changes.figures)
     deltas = [TotalsDelta(*key, value, 1) for key, value in changes.figures.items()]
@@ -61,14 +61,15 @@ def reverse_changes(session: Session, caller: Caller, plan: Plan, upload: SalesI
         )
     ).all()
     revise_entries(session, caller, plan, is_own_entry, RevisionAction.VOIDED, upload.id)
-    condition = _match_entry_ids(replaced_ids)
-    revise_entries(session, caller, plan, condition, RevisionAction.RESTORED, upload.id)
+    for condition in _match_in_batches(replaced_ids):
+        revise_entries(session, caller, plan, condition, RevisionAction.RESTORED, upload.id)
     upload.undone_at = get_now()
 
 
-def _match_entry_ids(entry_ids: Sequence[UUID]) -> ColumnElement[bool]:
-    # One array parameter: a statement takes at most 65,535 parameters.
-    return SalesEntry.id == any_(literal(entry_ids, ARRAY(Uuid)))
+def _match_in_batches(entry_ids: Sequence[UUID]) -> Iterator[ColumnElement[bool]]:
+    """Yield conditions that together match `entry_ids`. Batches bound a revision's memory."""
+    for start in range(0, len(entry_ids), _BATCH_SIZE):
+        yield SalesEntry.id == any_(literal(entry_ids[start : start + _BATCH_SIZE], ARRAY(Uuid)))
 
 
 def _insert_entries(session: Session, upload: SalesImport, figures: Figures) -> None:

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from typing import NamedTuple
 from uuid import uuid4
 
-from pacewell.imports.row_report import RowError, RowReport, build_cell_error, is_total_label
+from pacewell.imports.row_report import RowIssue, RowReport, build_cell_error, is_total_label
 from pacewell.imports.spreadsheet.cells import build_match_key, format_cell
 from pacewell.imports.spreadsheet.table import Record
 from pacewell.imports.store_index import StoreDetails, StoreIndex
@@ -64,7 +64,7 @@ def compare_stores(
         own_key = ("code", build_match_key(row.code)) if row.code else name_key
         keys: list[Hashable] = [own_key, *(store.id for store in matches)]
         if other_row := next(filter(None, map(first_row_numbers.get, keys)), None):
-            report.errors[number] = RowError("conflicting_store", {"otherRow": other_row})
+            report.errors[number] = RowIssue("conflicting_store", {"otherRow": other_row})
             continue
         first_row_numbers.update(dict.fromkeys([*keys, name_key], number))
 
@@ -78,11 +78,11 @@ def compare_stores(
     return changes
 
 
-def _check_row(record: Record, row: StoreRow) -> RowError | None:
+def _check_row(record: Record, row: StoreRow) -> RowIssue | None:
     if record.has_extra_cells:
-        return RowError("extra_cells")
+        return RowIssue("extra_cells")
     if not any(map(str.isalnum, row.name)):
-        return RowError("missing_name")
+        return RowIssue("missing_name")
     limits = (MAX_NAME_LENGTH, *[MAX_SHORT_TEXT_LENGTH] * 3)
     for text, limit in zip(row, limits, strict=True):
         if len(text) > limit:

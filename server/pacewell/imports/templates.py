@@ -27,7 +27,7 @@ _TEXT_FORMAT = "@"
 _COLUMN_WIDTH = 26
 _SALES_HEADERS = {
     "en": ["Store code", "Store name", "Date"],
-    "es": ["Código de tienda", "Nombre de tienda", "Fecha"],
+    "es": ["Código de farmacia", "Nombre de farmacia", "Fecha"],
 }
 _VALUE_HEADERS = {
     "en": {Metric.UNITS: "Units", Metric.REVENUE: "Revenue"},

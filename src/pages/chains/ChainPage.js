@@ -77,6 +77,12 @@ export const ChainPage = ({ navigation, route }) => {
   const footer = canEdit && !chain.archived && (
     <ActionBar>
       <Button
+        variant="outlined"
+        icon="tray-arrow-up"
+        label={t('imports.stores.title')}
+        onPress={() => navigation.navigate(ROUTES.STORE_UPLOAD, { chain })}
+      />
+      <Button
         icon="plus"
         label={t('chains.store.add')}
         onPress={() => navigation.navigate(ROUTES.STORE_FORM, { chainId })}

@@ -4,6 +4,7 @@ import { messageHandlers } from './messages';
 import { attachmentHandlers } from './attachments';
 import { authHandlers } from './auth';
 import { chainHandlers } from './chains';
+import { importHandlers } from './imports';
 import { taskHandlers } from './tasks';
 import { statisticsHandlers } from './statistics';
 import { teamHandlers } from './team';
@@ -13,6 +14,7 @@ export const HANDLERS = {
   ...attachmentHandlers,
   ...authHandlers,
   ...chainHandlers,
+  ...importHandlers,
   ...planHandlers,
   ...salesHandlers,
   ...messageHandlers,

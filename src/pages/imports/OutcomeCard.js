@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../globalStyles';
+import { useFormat } from '../../hooks/useFormat';
+import { Card } from '../../widgets/Card';
+import { Icon } from '../../widgets/Icon';
+import { Text } from '../../widgets/Text';
+import { CountRow } from './CountRow';
+
+/** The plan's fulfilment before and after the upload, and what happens to its figures. */
+export const OutcomeCard = ({ plan, preview: { summary, rows }, outcome }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const before = format.percent(summary.fulfilmentPercentBefore);
+  const after = format.percent(outcome.fulfilmentPercent);
+  const counts = [
+    { label: t('imports.counts.new'), count: outcome.newCount },
+    outcome.addedCount > 0
+      ? { label: t('imports.counts.added'), count: outcome.addedCount }
+      : { label: t('imports.counts.replaced'), count: outcome.replacedCount },
+    { label: t('imports.counts.unchanged'), count: outcome.unchangedCount },
+    { label: t('imports.counts.invalid'), count: rows.invalidCount, isProblem: true },
+  ];
+
+  return (
+    <Card>
+      <View
+        accessible
+        role="img"
+        aria-label={t('imports.sales.fulfilmentChange', { before, after })}
+      >
+        <Text variant="caption" color="secondaryText">
+          {t('imports.sales.fulfilmentAfter')}
+        </Text>
+        <View style={styles.change}>
+          <Text variant="heading" color="secondaryText">
+            {before}
+          </Text>
+          <Icon name="arrow-right" />
+          <Text variant="headline">{after}</Text>
+        </View>
+      </View>
+      <Text color="secondaryText">
+        {t('imports.sales.ofTarget', {
+          actual: format.value(outcome.actual, plan),
+          target: format.amount(plan.target, plan),
+        })}
+      </Text>
+      <CountRow counts={counts} />
+      {rows.acceptedCount > outcome.newCount + summary.overlapCount && (
+        <Text variant="caption" color="secondaryText">
+          {t('imports.sales.summed')}
+        </Text>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  change: { alignItems: 'center', columnGap: spacing.md, flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '../../globalStyles';
+import { useFormat } from '../../hooks/useFormat';
+import { Button } from '../../widgets/Button';
+import { Card } from '../../widgets/Card';
+import { SectionHeader } from '../../widgets/SectionHeader';
+import { Text } from '../../widgets/Text';
+
+const COLLAPSED_ROW_COUNT = 4;
+
+/**
+ * A card of labelled lines that starts collapsed.
+ * @param {{key: string | number, label: string, text: string}[]} props.rows The first of `totalCount`.
+ */
+export const StripedListCard = ({ title, rows, totalCount, note }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (rows.length === 0) return null;
+  const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
+  const unlistedCount = totalCount - rows.length;
+  const isComplete = visibleRows.length === rows.length;
+  const notes = [
+    isComplete && unlistedCount > 0 && t('imports.more', { amount: format.number(unlistedCount) }),
+    note,
+  ].filter(Boolean);
+
+  return (
+    <Card isFlush>
+      <SectionHeader isInset title={title} />
+      {visibleRows.map(({ key, label, text }, index) => (
+        <View key={key} style={[styles.row, index % 2 === 0 && styles.stripe]}>
+          <Text variant="caption" color="secondaryText" style={styles.label}>
+            {label}
+          </Text>
+          <Text style={styles.text}>{text}</Text>
+        </View>
+      ))}
+      {!isComplete && (
+        <Button variant="text" label={t('imports.showMore')} onPress={() => setIsExpanded(true)} />
+      )}
+      {notes.length > 0 && (
+        <Text variant="caption" color="secondaryText" style={styles.note}>
+          {notes.join(' ')}
+        </Text>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  stripe: { backgroundColor: colors.tableStripe },
+  label: { maxWidth: '35%', minWidth: 60 },
+  text: { flex: 1 },
+  note: {
+    borderColor: colors.border,
+    borderTopWidth: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});
