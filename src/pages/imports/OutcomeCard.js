@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
 import { Card } from '../../widgets/Card';
+import { FulfilmentBar } from '../../widgets/FulfilmentBar';
 import { Icon } from '../../widgets/Icon';
 import { Text } from '../../widgets/Text';
 import { CountRow } from './CountRow';
@@ -41,6 +42,12 @@ export const OutcomeCard = ({ plan, preview: { summary, rows }, outcome }) => {
           <Text variant="headline">{after}</Text>
         </View>
       </View>
+      <FulfilmentBar
+        percent={Math.min(summary.fulfilmentPercentBefore, outcome.fulfilmentPercent)}
+        projectedPercent={Math.max(summary.fulfilmentPercentBefore, outcome.fulfilmentPercent)}
+        expectedPercent={plan.expectedPercent}
+        status={plan.progressStatus}
+      />
       <Text color="secondaryText">
         {t('imports.sales.ofTarget', {
           actual: format.value(outcome.actual, plan),

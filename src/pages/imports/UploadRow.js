@@ -5,8 +5,9 @@ import { useUndoSalesImportMutation } from '../../api/importApi';
 import { spacing } from '../../globalStyles';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat, useToday } from '../../hooks/useFormat';
 import { useNotify } from '../../hooks/useNotify';
+import { getPlanStatus } from '../../utilities/plans';
 import { Avatar } from '../../widgets/Avatar';
 import { Button } from '../../widgets/Button';
 import { ListRow } from '../../widgets/ListRow';
@@ -51,6 +52,7 @@ const UndoButton = ({ upload: { id, planId, fileName, entryCount, replacedCount 
 export const UploadRow = ({ plan, upload }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
   const { actualChange, undoneAt, skippedRowCount: count } = upload;
   const change = `${actualChange < 0 ? '−' : '+'}${format.amount(Math.abs(actualChange), plan)}`;
   const skipped =
@@ -75,7 +77,9 @@ export const UploadRow = ({ plan, upload }) => {
         ) : (
           <Text variant="bodyStrong">{change}</Text>
         )}
-        {upload.isLatest && plan.status === 'active' && <UndoButton upload={upload} />}
+        {upload.isLatest && getPlanStatus(plan, today) === 'active' && (
+          <UndoButton upload={upload} />
+        )}
       </View>
     </ListRow>
   );

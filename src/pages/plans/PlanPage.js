@@ -11,6 +11,8 @@ import { Button } from '../../widgets/Button';
 import { OverflowMenu } from '../../widgets/OverflowMenu';
 import { Page } from '../common/Page';
 import { ResourceContent } from '../common/ScrollContent';
+import { PlanUploadsCard } from '../imports/PlanUploadsCard';
+import { UploadSalesButton } from '../imports/UploadSalesButton';
 import { AddEntryButton } from '../sales/AddEntryButton';
 import { PlanSummary } from './PlanSummary';
 import { usePlanActions } from './usePlanActions';
@@ -70,6 +72,7 @@ export const PlanPage = ({ route }) => {
     ),
     active: (
       <ActionBar>
+        <UploadSalesButton plan={plan} />
         <AddEntryButton planId={planId} />
       </ActionBar>
     ),
@@ -93,6 +96,7 @@ export const PlanPage = ({ route }) => {
           <>
             <StatusBanner plan={plan} status={status} />
             <PlanSummary plan={plan} />
+            {plan.hasEntries && <PlanUploadsCard plan={plan} />}
           </>
         )}
       </ResourceContent>

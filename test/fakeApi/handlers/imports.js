@@ -2,6 +2,7 @@
 
 import { addRecord, buildPage, FakeApiError, getRecord, getTimestamp } from '../records';
 import { addStore } from './chains';
+import { computePercent } from './plans';
 
 const TEMPLATE = { mime: 'application/vnd.ms-excel', data: btoa('template') };
 
@@ -65,7 +66,7 @@ const previewSalesImport = ({ db, path, body }) => {
     unchangedCount: 0,
     overlapSum: 0,
     actual,
-    fulfilmentPercent: (actual / target) * 100,
+    fulfilmentPercent: computePercent(actual, target),
   };
   return {
     file,
