@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -21,6 +21,7 @@ export const Composer = ({ conversationId, title, autoFocus, onSend }) => {
   const dispatch = useDispatch();
   const { notify } = useNotify();
   const [text, setText] = useDraftText(conversationId);
+  const [isFocused, setIsFocused] = useState(false);
   const { files, isFull, isAdding, addFile, removeFile, clearFiles } = useDraftFiles();
   useDiscardGuard(files.length > 0);
 
@@ -67,8 +68,9 @@ export const Composer = ({ conversationId, title, autoFocus, onSend }) => {
           onChangeText={setText}
           maxLength={MAX_LENGTHS.longText}
           maxFontSizeMultiplier={2}
-          numberOfLines={text ? undefined : 1}
-          style={styles.input}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, isFocused && styles.focusedInput]}
         />
         <IconButton
           icon="send"
@@ -109,10 +111,13 @@ const styles = StyleSheet.create({
     maxHeight: 132,
     minHeight: TOUCH_TARGET_SIZE,
     minWidth: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     paddingBottom: spacing.md,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.md,
   },
+  focusedInput: { borderColor: colors.primary },
   sendButton: {
     backgroundColor: colors.primary,
     borderRadius: radius.control,

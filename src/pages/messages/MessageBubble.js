@@ -7,7 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { Avatar } from '../../widgets/Avatar';
 import { Icon } from '../../widgets/Icon';
 import { Text } from '../../widgets/Text';
-import { MessageContent } from './MessageContent';
+import { getFailureStyle, MessageContent } from './MessageContent';
 
 const AVATAR_SIZE = 32;
 
@@ -47,7 +47,7 @@ export const MessageBubble = memo(({ message, isOwn, day, startsGroup }) => {
             {hasSender && <Avatar name={senderName} size={AVATAR_SIZE} />}
           </View>
         )}
-        <View style={[styles.bubble, isOwn && styles.ownBubble]}>
+        <View style={[styles.bubble, isOwn && styles.ownBubble, getFailureStyle(message)]}>
           {hasSender && (
             <Text variant="captionStrong" color="info" numberOfLines={1}>
               {senderName}

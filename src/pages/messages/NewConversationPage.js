@@ -2,32 +2,24 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { contactApi } from '../../api/contactApi';
-import { useOpenDirectConversationMutation } from '../../api/messageApi';
 import { colors } from '../../globalStyles';
-import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedList } from '../../hooks/useResource';
 import { useSearch } from '../../hooks/useSearch';
-import { ROUTES } from '../../navigation/routes';
 import { Avatar } from '../../widgets/Avatar';
 import { EmptyState } from '../../widgets/EmptyState';
 import { ListRow } from '../../widgets/ListRow';
 import { SearchField } from '../../widgets/SearchField';
 import { Page } from '../common/Page';
 import { PagedList } from '../common/PagedList';
+import { useDirectConversation } from './useDirectConversation';
 
-export const NewConversationPage = ({ navigation }) => {
+export const NewConversationPage = () => {
   const { t } = useTranslation();
   const format = useFormat();
   const { search, searchFieldProps } = useSearch();
   const list = usePagedList(contactApi.endpoints.listContacts, { search, excludeSelf: true });
-  const [openConversation, { originalArgs }] = useOpenDirectConversationMutation();
-
-  const [selectContact, isOpening] = useAction(async memberUid => {
-    const { id: conversationId, title } = await openConversation({ memberUid }).unwrap();
-    if (!navigation.isFocused()) return;
-    navigation.replace(ROUTES.CONVERSATION, { conversationId, title, isReplying: true });
-  });
+  const [openConversation, openingUid] = useDirectConversation('replace');
 
   return (
     <Page
@@ -53,13 +45,10 @@ export const NewConversationPage = ({ navigation }) => {
             title={name}
             subtitle={format.details(t(`common.roles.${role}`), chainName)}
             trailing={
-              isOpening &&
-              originalArgs?.memberUid === uid && (
-                <ActivityIndicator aria-hidden color={colors.primary} />
-              )
+              openingUid === uid && <ActivityIndicator aria-hidden color={colors.primary} />
             }
             hasChevron={false}
-            onPress={() => selectContact(uid)}
+            onPress={() => openConversation(uid)}
           />
         )}
       />

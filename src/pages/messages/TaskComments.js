@@ -13,7 +13,7 @@ import { CardNote } from '../../widgets/CardNote';
 import { SectionHeader } from '../../widgets/SectionHeader';
 import { Text } from '../../widgets/Text';
 import { LoadState } from '../common/LoadState';
-import { MessageContent } from './MessageContent';
+import { getFailureStyle, MessageContent } from './MessageContent';
 import { useMessages } from './useMessages';
 import { useReadReceipt } from './useReadReceipt';
 
@@ -28,7 +28,7 @@ const Comment = ({ message }) => {
   return (
     <View style={styles.comment}>
       <Avatar name={senderName} size={36} />
-      <View style={styles.bubble}>
+      <View style={[styles.bubble, getFailureStyle(message)]}>
         <MessageContent message={message}>
           <Text variant="caption" color="secondaryText" style={styles.details}>
             {format.details(isOwn ? t('common.you') : senderName, format.timestamp(message.sentAt))}

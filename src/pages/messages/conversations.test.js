@@ -77,6 +77,17 @@ test('a new conversation starts from the chosen person', async () => {
   expect(workspace.db.conversations[0].memberUids).toContain(peer.membership.uid);
 });
 
+test('a member’s page, reached from More, leads to the conversation with them', async () => {
+  await renderWithUnreadMessage();
+  await pressLabel('More');
+  await pressText('Team');
+  await pressText('Priya Nair');
+
+  await pressText('Send a message');
+
+  expect(await screen.findByText('Good morning')).toBeOnTheScreen();
+});
+
 test('a recent conversation opens offline without having been opened before', async () => {
   const workspace = await renderWithUnreadMessage();
   await waitFor(() => expect(workspace.api.getCalls('listMessages')).toHaveLength(1));

@@ -9,15 +9,18 @@ import { ROUTES } from '../../navigation/routes';
 import { selectProfile } from '../../selectors/session';
 import { Avatar } from '../../widgets/Avatar';
 import { Card } from '../../widgets/Card';
+import { CountBadge } from '../../widgets/CountBadge';
 import { Icon } from '../../widgets/Icon';
 import { ListRow } from '../../widgets/ListRow';
 import { PersonHeader } from '../../widgets/PersonHeader';
 import { Page } from '../common/Page';
 import { ScrollContent } from '../common/ScrollContent';
+import { useUnreadCount } from '../messages/useUnreadCount';
 import { PendingInviteBanner } from '../team/PendingInviteBanner';
 
 // A row shows the `title` and `summary` strings of its `topic`.
 const ROWS = [
+  { route: ROUTES.CONVERSATIONS, topic: 'messages', icon: 'message-outline' },
   { route: ROUTES.TEAM, topic: 'team', icon: 'account-group-outline', permission: 'canReadTeam' },
   { route: ROUTES.PROFILE, topic: 'profile', icon: 'account-cog-outline' },
 ];
@@ -28,6 +31,7 @@ export const MorePage = ({ navigation }) => {
   const permissions = usePermissions();
   const { name, membership } = useSelector(selectProfile);
   const signOut = useSignOut();
+  const unreadCount = useUnreadCount();
   const rows = ROWS.filter(({ permission }) => !permission || permissions[permission]);
 
   return (
@@ -51,6 +55,7 @@ export const MorePage = ({ navigation }) => {
               leading={<Avatar icon={icon} />}
               title={t(`${topic}.title`)}
               subtitle={t(`${topic}.summary`)}
+              trailing={route === ROUTES.CONVERSATIONS && <CountBadge count={unreadCount} />}
               onPress={() => navigation.navigate(route)}
             />
           ))}

@@ -19,6 +19,7 @@ import { SectionHeader } from '../../widgets/SectionHeader';
 import { Text } from '../../widgets/Text';
 import { Page } from '../common/Page';
 import { ResourceContent } from '../common/ScrollContent';
+import { MessageMemberButton } from '../messages/MessageMemberButton';
 import { AccessDetails } from './AccessDetails';
 import { useContactLinks } from './useContactLinks';
 
@@ -92,9 +93,14 @@ export const MemberPage = ({ navigation, route }) => {
   const isSelf = useMembership().uid === uid;
   const resource = useResource(teamApi.endpoints.getMember, uid);
   const member = resource.data;
+  const canMessage = member && !member.erasureDueAt && !isSelf;
 
   return (
-    <Page title={t('team.member')} resource={resource}>
+    <Page
+      title={t('team.member')}
+      resource={resource}
+      footer={canMessage && <MessageMemberButton uid={uid} />}
+    >
       <ResourceContent resource={resource}>
         {({ erasureDueAt, role, canManage }) => (
           <>
