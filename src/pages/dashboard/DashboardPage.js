@@ -7,6 +7,8 @@ import { useResource } from '../../hooks/useResource';
 import { Page } from '../common/Page';
 import { ResourceContent } from '../common/ScrollContent';
 import { ActivePlans } from './ActivePlans';
+import { CountTiles } from './CountTiles';
+import { OwnTasks } from './OwnTasks';
 
 export const DashboardPage = () => {
   const { t } = useTranslation();
@@ -23,7 +25,12 @@ export const DashboardPage = () => {
       resource={resource}
     >
       <ResourceContent resource={resource} skeleton="cards">
-        {dashboard => canReadPlans && <ActivePlans dashboard={dashboard} />}
+        {dashboard => (
+          <>
+            <CountTiles dashboard={dashboard} />
+            {canReadPlans ? <ActivePlans dashboard={dashboard} /> : <OwnTasks />}
+          </>
+        )}
       </ResourceContent>
     </Page>
   );

@@ -5,14 +5,16 @@ import { useFormat, useToday } from '../../hooks/useFormat';
 import { ROUTES } from '../../navigation/routes';
 import { ActionBar } from '../../widgets/ActionBar';
 import { Button } from '../../widgets/Button';
+import { Card } from '../../widgets/Card';
 import { OverflowMenu } from '../../widgets/OverflowMenu';
+import { SectionHeader } from '../../widgets/SectionHeader';
 import { Text } from '../../widgets/Text';
 import { Page } from '../common/Page';
 import { ResourceContent } from '../common/ScrollContent';
 import { TaskComments } from '../messages/TaskComments';
 import { describeDueDate, isTaskOverdue } from './dueDates';
+import { TaskDetailsCard } from './TaskDetailsCard';
 import { TaskHistoryCard } from './TaskHistoryCard';
-import { TaskInstructionsCard } from './TaskInstructionsCard';
 import { TaskNotices } from './TaskNotices';
 import { TaskProgressCard } from './TaskProgressCard';
 import { TaskProofCard } from './TaskProofCard';
@@ -76,9 +78,15 @@ export const TaskPage = ({ navigation, route }) => {
               onReassign={() => navigation.navigate(ROUTES.REASSIGN_TASK, { task })}
             />
             <TaskProgressCard task={task} />
-            <TaskInstructionsCard task={task} />
+            {Boolean(task.description) && (
+              <Card>
+                <SectionHeader title={t('tasks.instructions')} />
+                <Text selectable>{task.description}</Text>
+              </Card>
+            )}
             <TaskProofCard task={task} resource={resource} />
             <TaskComments task={task} />
+            <TaskDetailsCard task={task} />
             {task.events && <TaskHistoryCard task={task} />}
           </>
         )}

@@ -8,7 +8,7 @@ import { buildTaskSteps } from './taskSteps';
 
 const MARKER_SIZE = 26;
 const DONE_MARKER = { icon: 'check', color: colors.onTrackBar };
-const ACTIVE_MARKER = { icon: 'circle-medium', color: colors.info };
+const ACTIVE_MARKER = { icon: 'circle', iconSize: 12, color: colors.info };
 const CURRENT_MARKERS = {
   approved: DONE_MARKER,
   rejected: { icon: 'close', color: colors.error },
@@ -17,11 +17,14 @@ const CURRENT_MARKERS = {
 
 const Marker = ({ status, state }) => {
   if (state === 'upcoming') return <View style={[styles.marker, styles.upcomingMarker]} />;
-  const { icon, color } =
-    state === 'done' ? DONE_MARKER : (CURRENT_MARKERS[status] ?? ACTIVE_MARKER);
+  const {
+    icon,
+    iconSize = 18,
+    color,
+  } = state === 'done' ? DONE_MARKER : (CURRENT_MARKERS[status] ?? ACTIVE_MARKER);
   return (
     <View style={[styles.marker, { backgroundColor: color }]}>
-      <Icon name={icon} size={18} color={colors.onPrimary} />
+      <Icon name={icon} size={iconSize} color={colors.onPrimary} />
     </View>
   );
 };

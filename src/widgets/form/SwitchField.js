@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
-import { spacing, TOUCH_TARGET_SIZE } from '../../globalStyles';
+import { colors, spacing, TOUCH_TARGET_SIZE } from '../../globalStyles';
 import { Text } from '../Text';
 
 export const SwitchField = ({ name, label, hint }) => {
@@ -17,7 +17,12 @@ export const SwitchField = ({ name, label, hint }) => {
           </Text>
         )}
       </View>
-      <Switch aria-label={label} value={field.value} onValueChange={field.onChange} />
+      <Switch
+        aria-label={label}
+        value={field.value}
+        onValueChange={field.onChange}
+        trackColor={{ false: colors.inputOutline, true: colors.illustrationAccent }}
+      />
     </View>
   );
 };

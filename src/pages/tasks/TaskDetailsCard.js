@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
 import { useMembership } from '../../hooks/useMembership';
 import { Card } from '../../widgets/Card';
 import { DetailRow } from '../../widgets/DetailRow';
 import { SectionHeader } from '../../widgets/SectionHeader';
-import { Text } from '../../widgets/Text';
 
-export const TaskInstructionsCard = ({ task }) => {
+export const TaskDetailsCard = ({ task }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const membership = useMembership();
@@ -18,11 +15,7 @@ export const TaskInstructionsCard = ({ task }) => {
 
   return (
     <Card>
-      <SectionHeader title={t('tasks.instructions')} />
-      <Text selectable color={task.description ? 'text' : 'secondaryText'}>
-        {task.description || t('tasks.noInstructions')}
-      </Text>
-      <View style={styles.divider} />
+      <SectionHeader title={t('tasks.details')} />
       <DetailRow label={t('tasks.assignee')} value={getName(task.assigneeUid, task.assigneeName)} />
       <DetailRow label={t('tasks.assigner')} value={getName(task.assignedBy, task.assignerName)} />
       <DetailRow label={t('tasks.dueDate')} value={format.date(task.dueDate, 'weekday')} />
@@ -33,7 +26,3 @@ export const TaskInstructionsCard = ({ task }) => {
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  divider: { backgroundColor: colors.border, height: 1, marginVertical: spacing.xs },
-});
