@@ -49,6 +49,9 @@ export const ROUTES = {
   CONVERSATION: 'Conversation',
   NEW_CONVERSATION: 'NewConversation',
 
+  // Statistics
+  STATISTICS: 'Statistics',
+
   // Team and profile
   TEAM: 'Team',
   MEMBER: 'Member',

@@ -8,6 +8,7 @@ import { WelcomePage } from '../pages/profile/WelcomePage';
 import { CreateOrganisationPage } from '../pages/signIn/CreateOrganisationPage';
 import { SignInCodePage } from '../pages/signIn/SignInCodePage';
 import { SignInPage } from '../pages/signIn/SignInPage';
+import { StatisticsPage } from '../pages/statistics/StatisticsPage';
 import { WriteQueuePage } from '../pages/sync/WriteQueuePage';
 import { TASK_SCREENS } from '../pages/tasks/screens';
 import { ACCEPT_INVITE_SCREEN, TEAM_SCREENS } from '../pages/team/screens';
@@ -37,6 +38,7 @@ const DELETION_PENDING_SCREENS = [
 const WORKSPACE_SCREENS = [
   { name: ROUTES.TABS, component: TabNavigator },
   { name: ROUTES.WRITE_QUEUE, component: WriteQueuePage },
+  { name: ROUTES.STATISTICS, component: StatisticsPage },
   ...CHAIN_SCREENS,
   ...IMPORT_SCREENS,
   ...PLAN_SCREENS,

@@ -17,6 +17,8 @@ const STATUS_COLORS = {
   target_missed: colors.error,
 };
 
+export const getBarColor = status => STATUS_COLORS[status] ?? colors.chartSeries;
+
 const Segment = ({ percent, ...props }) =>
   percent > 0 && (
     <Rect
@@ -46,7 +48,7 @@ const Marker = ({ percent, width, fill }) => (
  * @param {number} [props.projectedPercent] The end of a lighter segment, such as after an upload.
  */
 export const FulfilmentBar = ({ percent, status, expectedPercent, projectedPercent }) => {
-  const color = STATUS_COLORS[status] ?? colors.chartSeries;
+  const color = getBarColor(status);
   return (
     <View aria-hidden>
       <Svg width="100%" height={HEIGHT}>

@@ -11,6 +11,8 @@ const APPEARANCES = {
   target_missed: { icon: 'close-circle', tone: 'error' },
 };
 
+export const getProgressTone = status => APPEARANCES[status].tone;
+
 /** @param {?string} props.status A plan's `progressStatus`, which is null for a draft. */
 export const ProgressStatusChip = ({ status }) => {
   const { t } = useTranslation();

@@ -42,6 +42,7 @@ export const PagedList = ({
   items = list.items,
   renderItem,
   layout = 'rows',
+  skeleton = layout,
   getSectionTitle,
   emptyState,
   search,
@@ -52,7 +53,7 @@ export const PagedList = ({
   const { t } = useTranslation();
 
   const renderEmptyContent = () => {
-    if (list.data === undefined) return <LoadState resource={list} skeleton={layout} />;
+    if (list.data === undefined) return <LoadState resource={list} skeleton={skeleton} />;
     if (!search) return emptyState;
     return (
       <EmptyState

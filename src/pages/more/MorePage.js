@@ -20,6 +20,7 @@ import { PendingInviteBanner } from '../team/PendingInviteBanner';
 
 // A row shows the `title` and `summary` strings of its `topic`.
 const ROWS = [
+  { route: ROUTES.STATISTICS, topic: 'statistics', icon: 'chart-bar', permission: 'canReadPlans' },
   { route: ROUTES.CONVERSATIONS, topic: 'messages', icon: 'message-outline' },
   { route: ROUTES.TEAM, topic: 'team', icon: 'account-group-outline', permission: 'canReadTeam' },
   { route: ROUTES.PROFILE, topic: 'profile', icon: 'account-cog-outline' },

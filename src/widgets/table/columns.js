@@ -19,9 +19,9 @@ import { spacing } from '../../globalStyles';
  */
 
 // The margins of the page and the row.
-const HORIZONTAL_INSET = 2 * (spacing.gutter + spacing.lg);
+export const HORIZONTAL_INSET = 2 * (spacing.gutter + spacing.lg);
 const MIN_FIRST_COLUMN_WIDTH = 96;
-const MAX_WIDTH_SCALE = 1.3;
+export const MAX_WIDTH_SCALE = 1.3;
 
 /**
  * Returns the style of each column's cells. Where the columns do not fit side by side, the first

@@ -4,7 +4,7 @@ const LONG_NAME_LENGTH = 60;
 const NAME_SUFFIX = ' de la Asociación Farmacéutica Iberoamericana del Mediterráneo';
 const NAME_FIELD = /^(name|product|title|(chain|store|assignee|sender|enteredBy)Name)$/;
 const AMOUNT_FIELD =
-  /^(target|actual|value|dailyTarget|varianceFromExpected|periodActual|(requiredDaily|averageDaily|forecast)Value)$/;
+  /^(target|actual|value|dailyTarget|varianceFromExpected|periodValue|(requiredDaily|averageDaily|forecast)Value)$/;
 const AMOUNT_FACTOR = 5_000_000;
 
 const enlargeValue = (key, value) => {

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { HORIZONTAL_INSET, MAX_WIDTH_SCALE } from '../../widgets/table/columns';
+import { AMOUNT_COLUMNS } from './statisticsRows';
+
+const PERCENT_WIDTH = 62;
+const MAX_AMOUNT_WIDTH = 110;
+// Four figures share a phone's width, so they are shortened. The report has them in full.
+const MIN_ROUNDED_AMOUNT = 1000;
+const MIN_COMPACT_AMOUNT = 1_000_000;
+
+const formatAmount = (amount, row, format) => {
+  if (amount === null) return null;
+  if (amount >= MIN_COMPACT_AMOUNT) return format.compact(amount);
+  return format.value(amount >= MIN_ROUNDED_AMOUNT ? Math.round(amount) : amount, row);
+};
+
+/** @returns {import('../../widgets/table/columns').Column[]} */
+export const useStatisticsColumns = nameLabel => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const rowWidth = (width - HORIZONTAL_INSET) / Math.min(fontScale, MAX_WIDTH_SCALE);
+  const amountWidth = (rowWidth - PERCENT_WIDTH) / AMOUNT_COLUMNS.length;
+
+  return [
+    { key: 'name', label: nameLabel, getCell: ({ name, detail }) => ({ text: name, detail }) },
+    ...AMOUNT_COLUMNS.map(key => ({
+      key,
+      label: t(`statistics.columns.${key}`),
+      width: Math.min(amountWidth, MAX_AMOUNT_WIDTH),
+      getCell: row => ({ text: formatAmount(row[key], row, format) }),
+    })),
+    {
+      key: 'fulfilmentPercent',
+      label: t('statistics.columns.percent'),
+      width: PERCENT_WIDTH,
+      getCell: row => ({ text: format.percent(row.fulfilmentPercent), isStrong: true }),
+    },
+  ];
+};
