@@ -32,3 +32,15 @@ export const fillField = async (label, text) => {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
 };
+
+export const selectOption = async (fieldLabel, optionLabel) => {
+  await pressLabel(new RegExp(`^${fieldLabel}:`));
+  await pressText(optionLabel);
+};
+
+/** Starts the app and opens the row of the More tab that has `title`. */
+export const openMoreRow = async (workspace, title) => {
+  await renderApp(workspace);
+  await pressLabel('More');
+  await pressText(title);
+};

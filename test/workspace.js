@@ -12,7 +12,7 @@ export const createDevice = ({ deviceLocale } = {}) => {
 };
 
 /** A device signed in as `role` to Alder Pharma, which has `chain` North Line and its `store`. */
-export const createWorkspace = async ({ role = 'manager', deviceLocale } = {}) => {
+export const createWorkspace = async ({ role = 'manager', profile, deviceLocale } = {}) => {
   const device = createDevice({ deviceLocale });
   const { db, platform } = device;
   const organisation = addOrganisation(db, {
@@ -31,6 +31,7 @@ export const createWorkspace = async ({ role = 'manager', deviceLocale } = {}) =
     name: 'Maya Okafor',
     language: deviceLocale?.languageCode ?? 'en',
     membership: buildMembership(organisation, { role, ...scope }),
+    ...profile,
   });
 
   await createVersionedStorage(platform.sessionStorage).saveMany({
