@@ -19,7 +19,10 @@ export const setConnected = ({ platform }, isConnected) =>
 
 const pressLast = async elements => {
   const element = (await elements).at(-1);
-  await act(async () => fireEvent.press(element));
+  // The handler's promise is not awaited: it may be waiting for a dialog's answer.
+  await act(async () => {
+    fireEvent.press(element);
+  });
 };
 
 /** Presses the last element with `text`, so a sheet's wins over the page's. */

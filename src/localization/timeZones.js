@@ -2,23 +2,35 @@ import moment from 'moment-timezone';
 
 import { getCountryName } from './regions';
 
+// A few zones span a dozen countries, which would swamp the picker.
+const MAX_NAMED_COUNTRY_COUNT = 5;
+
 /** "America/Mexico_City" becomes "Mexico City (UTC-06:00)". */
 export const describeTimeZone = timeZone => {
   const city = timeZone.split('/').at(-1).replaceAll('_', ' ');
   return `${city} (UTC${moment.tz(timeZone).format('Z')})`;
 };
 
-/** Returns every inhabited zone as a picker option, those of `homeCountry` first. */
-export const getTimeZoneOptions = (homeCountry, language) => {
-  const countries = [homeCountry, ...moment.tz.countries()];
-  const timeZones = new Set(countries.flatMap(country => moment.tz.zonesForCountry(country) ?? []));
-  return [...timeZones].map(timeZone => ({
+const buildOption = (timeZone, language) => {
+  const countries = moment.tz.zone(timeZone).countries();
+  const names = countries.map(country => getCountryName(country, language));
+  return {
     value: timeZone,
     label: describeTimeZone(timeZone),
-    detail: moment.tz
-      .zone(timeZone)
-      .countries()
-      .map(country => getCountryName(country, language))
-      .join(', '),
-  }));
+    detail: names.length <= MAX_NAMED_COUNTRY_COUNT ? names.join(', ') : undefined,
+  };
+};
+
+/** Returns every inhabited zone as a picker option: those of `homeCountry`, then the rest. */
+export const getTimeZoneOptions = (homeCountry, language) => {
+  const homeZones = new Set(moment.tz.zonesForCountry(homeCountry));
+  const timeZones = new Set(moment.tz.countries().flatMap(code => moment.tz.zonesForCountry(code)));
+  const { compare } = new Intl.Collator(language);
+  const options = [...timeZones]
+    .map(timeZone => buildOption(timeZone, language))
+    .sort((first, second) => compare(first.label, second.label));
+  return [
+    ...options.filter(({ value }) => homeZones.has(value)),
+    ...options.filter(({ value }) => !homeZones.has(value)),
+  ];
 };

@@ -6,12 +6,15 @@ import { useDispatch, useSelector } from 'react-redux';
 import { radius, spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
 import { notificationDismissed } from '../../reducers/notificationReducer';
+import { Icon } from '../../widgets/Icon';
 import { Text } from '../../widgets/Text';
 
 const CONFIRMATION_DURATION_MS = 2500;
 const WARNING_DURATION_MS = 8000;
 // Clears the tab bar or a page's action bar.
 const BOTTOM_OFFSET = 76;
+
+const renderCloseIcon = props => <Icon name="close" {...props} />;
 
 /** Shows the oldest notification. */
 export const NotificationBar = () => {
@@ -32,6 +35,7 @@ export const NotificationBar = () => {
       duration={text ? CONFIRMATION_DURATION_MS : WARNING_DURATION_MS}
       onDismiss={dismiss}
       onIconPress={text ? undefined : dismiss}
+      icon={renderCloseIcon}
       iconAccessibilityLabel={t('common.close')}
       pointerEvents={text ? 'none' : 'box-none'}
       wrapperStyle={styles.wrapper}

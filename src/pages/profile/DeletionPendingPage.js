@@ -47,8 +47,8 @@ export const DeletionPendingPage = () => {
       <ScrollContent>
         <EmptyState
           illustration="locked"
-          title={t('profile.pending.title', { date: format.timestampDate(erasureDueAt) })}
-          message={t('profile.pending.message')}
+          title={t('profile.pending.title')}
+          message={t('profile.pending.message', { date: format.timestampDate(erasureDueAt) })}
         />
       </ScrollContent>
     </Page>

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useRevokeInviteMutation } from '../../api/teamApi';
+import { spacing } from '../../globalStyles';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { usePermissions } from '../../hooks/useMembership';
@@ -31,7 +33,8 @@ export const SentInviteCard = ({ invite }) => {
     <InviteCard invite={invite} title={invite.email} icon="email-outline">
       {grantableRoles.includes(invite.role) && (
         <Button
-          variant="outlined"
+          variant="text"
+          style={styles.revoke}
           isDestructive
           label={t('team.revoke.action')}
           isLoading={isLoading}
@@ -41,3 +44,8 @@ export const SentInviteCard = ({ invite }) => {
     </InviteCard>
   );
 };
+
+const styles = StyleSheet.create({
+  // Aligns the label with the card's text, and keeps the full touch target.
+  revoke: { alignSelf: 'flex-end', margin: -spacing.md },
+});
