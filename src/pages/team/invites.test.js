@@ -93,9 +93,17 @@ describe('sending', () => {
 });
 
 describe('receiving', () => {
-  const createNewcomer = async () => {
-    const workspace = await createWorkspace({ profile: { name: null, membership: null } });
+  const createNewcomer = async fields => {
+    const workspace = await createWorkspace({
+      profile: { name: null, membership: null, ...fields },
+    });
     addMember(workspace.db, { name: 'Tom Whitfield', role: 'manager' });
+    return workspace;
+  };
+
+  const createInvitee = async () => {
+    const workspace = await createNewcomer({ pendingInviteCount: 1 });
+    addInvite(workspace.db, { email: workspace.user.email });
     return workspace;
   };
 
@@ -119,10 +127,8 @@ describe('receiving', () => {
   });
 
   test('a new member gives a name before the workspace opens', async () => {
-    const workspace = await createNewcomer();
-    addInvite(workspace.db, { email: workspace.user.email });
+    const workspace = await createInvitee();
     await renderApp(workspace);
-    await pressText('Check for invites');
     await pressText('Accept invite');
 
     await fillField('Your name', 'Noor Aziz');
@@ -133,10 +139,8 @@ describe('receiving', () => {
   });
 
   test('an invite revoked meanwhile disappears when it is accepted', async () => {
-    const workspace = await createNewcomer();
-    addInvite(workspace.db, { email: workspace.user.email });
+    const workspace = await createInvitee();
     await renderApp(workspace);
-    await pressText('Check for invites');
     await screen.findByText('Accept invite');
     workspace.db.invites.pop();
 
