@@ -39,6 +39,21 @@ defineScene('tasks-filters', ['manager'], async context => {
   await capture('no-matches');
 });
 
+defineScene('tasks-from-dashboard', ['manager', 'employee'], async ({ page, t, capture }) => {
+  await capture('dashboard');
+  await pressButton(page, `${t('dashboard.overdue')}:`);
+  await capture('overdue');
+});
+
+defineScene('store-tasks', ['employee'], async ({ page, t, capture }) => {
+  await openTab(page, t('common.tabs.chains'));
+  await pressButton(page, /^North Line/);
+  await pressButton(page, /^Store 12/);
+  await capture('card', { isWhole: true });
+  await pressButton(page, t('common.seeAll'));
+  await capture();
+});
+
 defineScene('tasks--empty', [], async context => {
   await openApp(context.page, (await createManager(context.request)).email);
   await openTasks(context);

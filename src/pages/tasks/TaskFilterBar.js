@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { taskApi } from '../../api/taskApi';
@@ -7,81 +6,57 @@ import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { useContactOptions } from '../../hooks/useOptions';
 import { useResource } from '../../hooks/useResource';
 import { Chip, ChipBar } from '../../widgets/Chip';
-import { OptionSheet } from '../../widgets/OptionSheet';
+import { OptionChip } from '../../widgets/OptionChip';
 import { TASK_STATUS_APPEARANCES } from './taskAppearance';
 
-const ANYONE = 'anyone';
 const MENU_STATUSES = ['overdue', ...Object.keys(TASK_STATUS_APPEARANCES)];
 
 /** @param {(changes: {status?: string, assigneeUid?: string}) => void} props.onChange */
 export const TaskFilterBar = ({ status, assigneeUid, storeId, onChange }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const { uid } = useMembership();
   const { canCreateTasks } = usePermissions();
   const counts = useResource(taskApi.endpoints.countTasks, { assigneeUid, storeId }).data;
-  const { uid } = useMembership();
   const colleagues = useContactOptions({ excludeSelf: true }).options;
-  const [openSheet, setOpenSheet] = useState(null);
+  const isMenuStatus = MENU_STATUSES.includes(status);
 
-  const renderGroupChip = (group, count) => (
-    <Chip
-      label={[t(`tasks.statuses.${group}`), count && format.number(count)]
-        .filter(Boolean)
-        .join(' ')}
-      isSelected={status === group}
-      onPress={() => onChange({ status: group })}
+  const renderGroupChip = (group, count) => {
+    const label = t(`tasks.statuses.${group}`);
+    return (
+      <Chip
+        label={count ? `${label} ${format.number(count)}` : label}
+        isSelected={status === group}
+        onPress={() => onChange({ status: group })}
+      />
+    );
+  };
+
+  const statusMenu = (
+    <OptionChip
+      title={t('tasks.filter.status')}
+      allLabel={t('tasks.filter.anyStatus')}
+      options={MENU_STATUSES.map(value => ({ value, label: t(`tasks.statuses.${value}`) }))}
+      value={isMenuStatus ? status : undefined}
+      onChange={value => onChange({ status: value })}
     />
   );
-  const hasMenuStatus = MENU_STATUSES.includes(status);
-  const statusMenuChip = (
-    <Chip
-      hasMenu
-      label={t(hasMenuStatus ? `tasks.statuses.${status}` : 'tasks.filter.status')}
-      isSelected={hasMenuStatus}
-      onPress={() => setOpenSheet('status')}
-    />
-  );
-  const assignees = [
-    { value: ANYONE, label: t('tasks.filter.anyone') },
-    { value: uid, label: t('common.you') },
-    ...colleagues,
-  ];
-  const assignee = assignees.find(({ value }) => value === (assigneeUid ?? ANYONE));
 
-  // The menu's chip leads while it holds the filter, so that the filter is never off screen.
+  // While the menu holds the filter it comes first, and the key scrolls the bar back to it.
   return (
-    <>
-      <ChipBar key={hasMenuStatus}>
-        {hasMenuStatus && statusMenuChip}
-        {renderGroupChip('open', counts?.openCount)}
-        {canCreateTasks && renderGroupChip('to_review', counts?.toReviewCount)}
-        {renderGroupChip('done')}
-        <Chip
-          hasMenu
-          label={assignee?.label ?? t('tasks.assignee')}
-          isSelected={Boolean(assigneeUid)}
-          onPress={() => setOpenSheet('assignee')}
-        />
-        {!hasMenuStatus && statusMenuChip}
-      </ChipBar>
-      {openSheet === 'status' && (
-        <OptionSheet
-          title={t('tasks.filter.status')}
-          options={MENU_STATUSES.map(value => ({ value, label: t(`tasks.statuses.${value}`) }))}
-          value={status}
-          onChange={value => onChange({ status: value })}
-          onClose={() => setOpenSheet(null)}
-        />
-      )}
-      {openSheet === 'assignee' && (
-        <OptionSheet
-          title={t('tasks.assignee')}
-          options={assignees}
-          value={assignee?.value}
-          onChange={value => onChange({ assigneeUid: value === ANYONE ? undefined : value })}
-          onClose={() => setOpenSheet(null)}
-        />
-      )}
-    </>
+    <ChipBar key={isMenuStatus}>
+      {isMenuStatus && statusMenu}
+      {renderGroupChip('open', counts?.openCount)}
+      {canCreateTasks && renderGroupChip('to_review', counts?.toReviewCount)}
+      {renderGroupChip('done')}
+      <OptionChip
+        title={t('tasks.assignee')}
+        allLabel={t('tasks.filter.anyone')}
+        options={[{ value: uid, label: t('common.you') }, ...colleagues]}
+        value={assigneeUid}
+        onChange={value => onChange({ assigneeUid: value })}
+      />
+      {!isMenuStatus && statusMenu}
+    </ChipBar>
   );
 };
