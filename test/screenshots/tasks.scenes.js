@@ -119,6 +119,7 @@ defineScene('task-leaver', [], async ({ page, request, t, capture }) => {
 
 defineScene('submit-proof', [], async ({ page, request, t, capture }) => {
   const { manager, employee, task } = await createAssignedTask(request, { proofRequired: true });
+  await employee.patch('/me', { language: t.lng });
   await openTask(page, employee.email, t('common.tabs.tasks'));
   await getText(page, t('tasks.history')).waitFor();
   await page.unrouteAll({ behavior: 'ignoreErrors' });
