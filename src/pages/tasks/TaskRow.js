@@ -34,7 +34,7 @@ export const TaskRow = ({ listItem, hasStore = true }) => {
       <Avatar icon={TASK_TYPE_ICONS[task.type]} size={36} />
       <View style={styles.text}>
         <Text variant="bodyStrong">{task.title}</Text>
-        <Text variant="caption" color="secondaryText">
+        <Text variant="caption" color="secondaryText" numberOfLines={2}>
           {format.details(
             hasStore ? task.storeName : t(`tasks.types.${task.type}`),
             hasStore && !chainId && task.chainName,
