@@ -1,5 +1,7 @@
 """The production entry point: mail goes over SMTP, and sign-in codes are kept in PostgreSQL."""
 
+import gc
+
 import uvicorn
 from starlette.types import ASGIApp
 
@@ -11,6 +13,8 @@ from pacewell.mail import SmtpMailer
 from pacewell.middleware.https import HttpsOnlyMiddleware
 from pacewell.middleware.request_log import RequestLogMiddleware
 
+# Python's default list also has CBC suites. All TLS 1.3 suites stay enabled.
+TLS_1_2_CIPHERS = "ECDHE+AESGCM:ECDHE+CHACHA20"
 # A client sends only its token over the event socket.
 MAX_SOCKET_MESSAGE_BYTES = 4096
 # Above the 60 s after which common load balancers drop an idle connection.
@@ -23,6 +27,8 @@ WORKER_PING_TIMEOUT_SECONDS = 30
 def create_production_app() -> ASGIApp:
     settings = ProductionSettings()
     app = create_app(settings, SmtpMailer(settings), PostgresCodeStore())
+    # Otherwise every full collection scans the imported modules, and stalls all requests meanwhile.
+    gc.freeze()
     # Wrapped from outside, so that the response to an unhandled exception passes through both.
     return RequestLogMiddleware(HttpsOnlyMiddleware(app))
 
@@ -38,6 +44,7 @@ def serve_api(settings: ProductionSettings) -> None:
         ssl_certfile=settings.tls_certificate_file,
         ssl_keyfile=settings.tls_key_file,
         forwarded_allow_ips=[str(network) for network in settings.trusted_proxies],
+        ssl_ciphers=TLS_1_2_CIPHERS,
         log_config=LOG_CONFIG,
         access_log=False,
         server_header=False,

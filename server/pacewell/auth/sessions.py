@@ -1,11 +1,12 @@
 """Session rows, and the tokens that name them."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, and_, delete, select, update
+from sqlalchemy import BindParameter, ColumnElement, Select, and_, bindparam, delete, select, update
 from sqlalchemy.orm import Session, joinedload
 
 from pacewell.auth.models import AuthSession
@@ -41,19 +42,15 @@ def start_session(session: Session, settings: Settings, user: User) -> str:
 
 
 def authenticate_token(session: Session, settings: Settings, token: str) -> Identity:
-    row = session.execute(
-        select(AuthSession, User, Member)
-        .join(User, User.id == AuthSession.user_id)
-        .outerjoin(Member, and_(Member.user_id == User.id, Member.active))
-        .where(AuthSession.id == decode_session_id(settings, token), build_unexpired_condition())
-        .options(joinedload(Member.organisation))
-    ).one_or_none()
+    session_id = decode_session_id(settings, token)
+    now = get_now()
+    row = session.execute(_select_identity(), {"session_id": session_id, "now": now}).one_or_none()
     if row is None:
         raise UnauthorizedError
-    auth_session, user, member = row
-    if get_now() - auth_session.last_used_at > LAST_USED_RESOLUTION:
-        _record_session_use(session, auth_session.id)
-    return Identity(auth_session.id, user, member)
+    last_used_at, user, member = row
+    if now - last_used_at > LAST_USED_RESOLUTION:
+        _record_session_use(session, session_id)
+    return Identity(session_id, user, member)
 
 
 def end_sessions(session: Session, condition: ColumnElement[bool]) -> None:
@@ -63,8 +60,7 @@ def end_sessions(session: Session, condition: ColumnElement[bool]) -> None:
         publish_change(session, Change(resource="session", id=session_id))
 
 
-def build_unexpired_condition() -> ColumnElement[bool]:
-    now = get_now()
+def build_unexpired_condition(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
     return and_(
         AuthSession.last_used_at > now - IDLE_TIMEOUT,
         AuthSession.created_at > now - MAX_SESSION_AGE,
@@ -82,6 +78,19 @@ def decode_session_id(settings: Settings, token: str) -> UUID:
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error
     return UUID(claims["sid"])
+
+
+@cache
+def _select_identity() -> Select[datetime, User, Member]:
+    """Build the statement once, because every request runs it."""
+    now = bindparam("now", type_=AuthSession.last_used_at.type)
+    return (
+        select(AuthSession.last_used_at, User, Member)
+        .join(User, User.id == AuthSession.user_id)
+        .outerjoin(Member, and_(Member.user_id == User.id, Member.active))
+        .where(AuthSession.id == bindparam("session_id"), build_unexpired_condition(now))
+        .options(joinedload(Member.organisation))
+    )
 
 
 def _record_session_use(session: Session, session_id: UUID) -> None:

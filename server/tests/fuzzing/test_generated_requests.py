@@ -7,7 +7,9 @@ behind validation. FUZZ_REQUEST_COUNT sets the requests per operation and test.
 import os
 import random
 from base64 import urlsafe_b64encode
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
+from functools import partial
 from itertools import product
 
 import pytest
@@ -94,6 +96,18 @@ def test_example_request_succeeds(workspace, operation_id):
 
     assert response.is_success, f"Update dev/examples/requests.py: {response.text}"
     check_response(operation_id, response)
+
+
+@every_operation
+def test_same_request_in_parallel(workspace, operation_id):
+    requests = [workspace.build_request(operation_id)] * 4
+
+    with ThreadPoolExecutor(len(requests)) as executor:
+        responses = list(executor.map(partial(workspace.send_request, operation_id), requests))
+
+    assert any(response.is_success for response in responses)
+    for response in responses:
+        check_response(operation_id, response)
 
 
 @every_operation

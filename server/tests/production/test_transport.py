@@ -1,3 +1,7 @@
+import socket
+import ssl
+from contextlib import nullcontext
+
 import httpx2
 import pytest
 from websockets.exceptions import InvalidStatus
@@ -36,6 +40,25 @@ def test_development_route_is_absent(server, path):
 def test_tls_port_does_not_answer_plain_http(server):
     with pytest.raises(httpx2.TransportError):
         httpx2.get(f"http://{LOOPBACK_HOST}:{server.port}/health", trust_env=False)
+
+
+@pytest.mark.parametrize(
+    ("cipher", "expectation"),
+    [
+        ("ECDHE+AESGCM", nullcontext()),
+        ("ECDHE+AES:!AESGCM", pytest.raises((ssl.SSLError, ConnectionResetError))),
+    ],
+    ids=["GCM is accepted", "CBC is refused"],
+)
+def test_tls_1_2_cipher(server, cipher, expectation):
+    context = ssl.create_default_context(
+        cadata=server.tls_context.get_ca_certs(binary_form=True)[0]
+    )
+    context.maximum_version = ssl.TLSVersion.TLSv1_2
+    context.set_ciphers(cipher)
+
+    with socket.create_connection((LOOPBACK_HOST, server.port)) as connection, expectation:
+        context.wrap_socket(connection, server_hostname=LOOPBACK_HOST).close()
 
 
 def test_plain_http_is_refused(proxied_server):
