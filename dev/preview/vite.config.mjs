@@ -6,6 +6,8 @@ import { API_URL, PREVIEW_PORT } from '../scripts/environment.mjs';
 
 // Libraries ship their own browser files; this project has none.
 const extensions = ['.web.js', '.web.tsx', '.web.ts', '.mjs', '.js', '.tsx', '.ts', '.json'];
+// Without `jsnext:main`, which would load a second moment that lacks the imported locales.
+const mainFields = ['browser', 'module'];
 const moduleTypes = { '.js': 'jsx' };
 
 const jsxInJavaScript = {
@@ -28,7 +30,7 @@ export default defineConfig(({ command }) => ({
   root: fileURLToPath(new URL('.', import.meta.url)),
   plugins: [jsxInJavaScript],
   define: { global: 'globalThis', __DEV__: command === 'serve' },
-  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions, mainFields },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
   build: {
     outDir: '../../build/preview',

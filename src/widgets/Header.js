@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.xs },
   tabHeader: { paddingLeft: spacing.gutter },
   row: { alignItems: 'center', flexDirection: 'row', minHeight: 56 },
-  title: { flex: 1, paddingVertical: 6 },
-  subtitle: { marginTop: -6, paddingBottom: spacing.sm, paddingRight: spacing.md },
+  title: { flex: 1, marginVertical: 6 },
+  subtitle: { marginBottom: spacing.sm, marginTop: -6, paddingRight: spacing.md },
   indentedSubtitle: { paddingLeft: 48 },
 });
