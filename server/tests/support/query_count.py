@@ -1,8 +1,8 @@
 from sqlalchemy import event
 
 
-def count_queries(session, action):
-    """Return the number of statements that `action` runs on the engine of `session`."""
+def record_queries(session, action):
+    """Return the statements that `action` runs on the engine of `session`."""
     statements = []
 
     def record_statement(_connection, _cursor, statement, *_details):
@@ -13,4 +13,8 @@ def count_queries(session, action):
         action()
     finally:
         event.remove(session.bind, "before_cursor_execute", record_statement)
-    return len(statements)
+    return statements
+
+
+def count_queries(session, action):
+    return len(record_queries(session, action))

@@ -43,6 +43,8 @@ export const MessageList = ({ ref, list, messages }) => {
       onEndReached={() => !list.error && list.fetchNextPage()}
       maintainVisibleContentPosition={VISIBLE_POSITION}
       initialNumToRender={15}
+      // Android cannot select text in a clipped list.
+      removeClippedSubviews={false}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -174,3 +174,13 @@ test('a conversation with someone who has left has no composer', async () => {
   await screen.findByText('This person has left, so they can’t be messaged.');
   expect(screen.queryByLabelText(COMPOSER_LABEL)).toBeNull();
 });
+
+test('a session that expires in a conversation keeps the message queued', async () => {
+  const { api, platform } = await startConversation();
+  api.intercept('sendMessage', () => buildErrorResponse(401, 'unauthorized'));
+
+  await sendText('On my way');
+
+  await screen.findByDisplayValue('maya@example.com');
+  expect(await platform.queueStorage.getAllKeys()).toHaveLength(1);
+});
