@@ -1,0 +1,113 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useCreatePlanMutation, useUpdatePlanMutation } from '../../api/planApi';
+import { useAmountText } from '../../hooks/useAmountText';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useToday } from '../../hooks/useFormat';
+import { useMembership } from '../../hooks/useMembership';
+import { useNotify } from '../../hooks/useNotify';
+import { useChainOptions } from '../../hooks/useOptions';
+import { useSubmit } from '../../hooks/useSubmit';
+import { getCountryCurrency } from '../../localization/regions';
+import { ROUTES } from '../../navigation/routes';
+import { getPeriod } from '../../utilities/dates';
+import { getNextPeriod } from '../../utilities/plans';
+import { Banner } from '../../widgets/Banner';
+import { Button } from '../../widgets/Button';
+import { FormPage } from '../common/FormPage';
+import { PeriodFields, ProductField, ScopeFields, TargetFields } from './PlanFields';
+import { usePlanStatusChanges } from './usePlanActions';
+
+const useDefaultValues = ({ plan, sourcePlan, chainId }) => {
+  const today = useToday();
+  const country = useMembership()?.organisation.country;
+  const { toText } = useAmountText();
+  const template = plan ?? sourcePlan;
+  const { startDate, endDate } =
+    plan ?? (sourcePlan ? getNextPeriod(sourcePlan) : getPeriod(today, 'month'));
+
+  return {
+    chainId: template?.chainId ?? chainId ?? '',
+    storeId: template?.storeId ?? '',
+    product: template?.product ?? '',
+    metric: template?.metric ?? 'units',
+    currency: template?.currency ?? getCountryCurrency(country) ?? '',
+    target: template ? toText(template.target) : '',
+    startDate,
+    endDate,
+  };
+};
+
+/**
+ * Edits `route.params.plan`, or creates one: for `chainId`, or as a copy of `sourcePlan` in its
+ * next period.
+ */
+export const PlanFormPage = ({ navigation, route }) => {
+  const { plan, sourcePlan, chainId } = route.params ?? {};
+  const { t } = useTranslation();
+  const { notify, notifyError } = useNotify();
+  const { parseText } = useAmountText();
+  const { publishPlan } = usePlanStatusChanges();
+  const [createPlan] = useCreatePlanMutation();
+  const [updatePlan] = useUpdatePlanMutation();
+  const chains = useChainOptions();
+  const form = useForm({ defaultValues: useDefaultValues({ plan, sourcePlan, chainId }) });
+  const markSaved = useDiscardGuard(form.formState.isDirty);
+  const isLocked = Boolean(plan?.hasEntries);
+
+  const saveChanges = async body => {
+    await updatePlan({ id: plan.id, expectedUpdatedAt: plan.updatedAt, ...body }).unwrap();
+    markSaved();
+    notify(t('plans.form.saved'));
+    navigation.goBack();
+  };
+
+  const saveNewPlan = async (body, isDraft) => {
+    const { id } = await createPlan(body).unwrap();
+    // The draft exists now, so the form closes even if publishing fails: a retry would repeat it.
+    if (isDraft) notify(t('plans.form.draftSaved'));
+    else await publishPlan(id).catch(notifyError);
+    markSaved();
+    navigation.replace(ROUTES.PLAN, { planId: id });
+  };
+
+  const [submit, isSubmitting] = useSubmit(form, (values, isDraft) => {
+    const body = {
+      ...values,
+      storeId: values.storeId || null,
+      currency: values.metric === 'revenue' ? values.currency : null,
+      target: parseText(values.target, values).value,
+    };
+    return plan ? saveChanges(body) : saveNewPlan(body, isDraft);
+  });
+
+  const draftButton = !plan && (
+    <Button variant="outlined" label={t('plans.form.saveDraft')} onPress={() => submit(true)} />
+  );
+
+  return (
+    <FormPage
+      form={form}
+      title={t(plan ? 'plans.edit.action' : 'plans.new')}
+      submitLabel={t(plan ? 'common.save' : 'plans.publish.action')}
+      secondaryAction={draftButton}
+      onSubmit={submit}
+      isSubmitting={isSubmitting}
+    >
+      {isLocked && <Banner icon="lock-outline" message={t('errors.plan_has_entries')} />}
+      {chains.data?.length === 0 && !plan && (
+        <Banner
+          icon="store-outline"
+          message={t('plans.form.noChains')}
+          actionLabel={t('chains.add')}
+          onAction={() => navigation.navigate(ROUTES.CHAIN_FORM)}
+        />
+      )}
+      <ScopeFields chains={chains} plan={plan ?? sourcePlan} isLocked={isLocked} />
+      <ProductField />
+      <TargetFields isLocked={isLocked} />
+      <PeriodFields />
+    </FormPage>
+  );
+};

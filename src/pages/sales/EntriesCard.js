@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ROUTES } from '../../navigation/routes';
+import { Card } from '../../widgets/Card';
+import { SectionHeader } from '../../widgets/SectionHeader';
+import { PreviewCard } from '../common/PreviewCard';
+import { EntryRow } from './EntryRow';
+import { useEntries } from './useEntries';
+import { filterByWriteStatus, useQueuedEntries } from './useQueuedEntries';
+
+export const getTitleField = ({ planId, store }) => {
+  if (!planId) return 'product';
+  return store ? 'date' : 'store';
+};
+
+/** The latest entries of a plan, of a `store` (`{id, name}`), or of a store in a plan. */
+export const EntriesCard = ({ planId, store, hasFailedEntries = true }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { list, items } = useEntries({ planId, storeId: store?.id });
+
+  return (
+    <PreviewCard
+      title={t('sales.entries.title')}
+      list={list}
+      items={items.filter(({ write }) => hasFailedEntries || write?.status !== 'failed')}
+      renderItem={entry => <EntryRow entry={entry} titleField={getTitleField({ planId, store })} />}
+      emptyMessage={t('sales.entries.none')}
+      onSeeAll={() => navigation.push(ROUTES.ENTRIES, { planId, store })}
+    />
+  );
+};
+
+/** Every entry of the plan that the server refused, with its reason, Retry and Discard. */
+export const FailedEntriesCard = ({ planId }) => {
+  const { t } = useTranslation();
+  const entries = filterByWriteStatus(useQueuedEntries({ planId }), 'failed');
+
+  return (
+    entries.length > 0 && (
+      <Card isFlush>
+        <SectionHeader isInset title={t('sales.entries.failedTitle')} />
+        {entries.map(entry => (
+          <EntryRow key={entry.id} entry={entry} />
+        ))}
+      </Card>
+    )
+  );
+};

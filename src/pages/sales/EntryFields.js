@@ -1,0 +1,80 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { salesApi } from '../../api/salesApi';
+import { useFormat, useToday } from '../../hooks/useFormat';
+import { useResource } from '../../hooks/useResource';
+import { sumValues } from '../../utilities/amounts';
+import { addDays } from '../../utilities/dates';
+import { isDateInPeriod } from '../../utilities/plans';
+import { Chip, ChipGroup } from '../../widgets/Chip';
+import { AmountField } from '../../widgets/form/AmountField';
+import { DateField } from '../../widgets/form/DateField';
+import { filterByWriteStatus, useQueuedEntries } from './useQueuedEntries';
+
+/** The picker allows any date, so that one outside the period gets an explanation. */
+export const EntryDateField = ({ plan }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { setValue } = useFormContext();
+  const selectedDate = useWatch({ name: 'date' });
+  const shortcutDates = [today, addDays(today, -1)].filter(date => isDateInPeriod(date, plan));
+
+  const validate = date =>
+    isDateInPeriod(date, plan) ||
+    format.error({
+      code: 'date_outside_period',
+      params: { date, startDate: plan.startDate, endDate: plan.endDate },
+    });
+
+  return (
+    <View>
+      <DateField name="date" label={t('sales.entry.date')} rules={{ validate }} />
+      <ChipGroup>
+        {shortcutDates.map(date => (
+          <Chip
+            key={date}
+            label={format.day(date)}
+            isSelected={date === selectedDate}
+            onPress={() => setValue('date', date, { shouldValidate: true })}
+          />
+        ))}
+      </ChipGroup>
+    </View>
+  );
+};
+
+/** The amount, with what the chosen store and day already have, queued entries included. */
+export const EntryValueField = ({ plan, autoFocus }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [storeId, date] = useWatch({ name: ['storeId', 'date'] });
+  const filter = { planId: plan.id, storeId };
+  const totals = useResource(salesApi.endpoints.listDailyTotals, storeId ? filter : skipToken);
+  const queuedEntries = useQueuedEntries({ ...filter, startDate: date, endDate: date });
+
+  const getHint = () => {
+    if (!totals.data) return totals.error && t('sales.form.addsToUnknown');
+    const existingItems = [
+      ...totals.data.items.filter(total => total.date === date),
+      ...filterByWriteStatus(queuedEntries, 'pending'),
+    ];
+    return (
+      existingItems.length > 0 &&
+      t('sales.form.addsTo', { amount: format.amount(sumValues(existingItems), plan) })
+    );
+  };
+
+  return (
+    <AmountField
+      name="value"
+      label={t(`sales.form.value.${plan.metric}`)}
+      hint={getHint()}
+      measure={plan}
+      autoFocus={autoFocus}
+    />
+  );
+};

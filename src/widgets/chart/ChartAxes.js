@@ -1,0 +1,74 @@
+import { Fragment } from 'react';
+import { Line, Text as SvgText } from 'react-native-svg';
+
+import { colors, fonts } from '../../globalStyles';
+import { useFormat } from '../../hooks/useFormat';
+import {
+  AXIS_FONT_SIZE,
+  AXIS_LABEL_GAP,
+  CHARACTER_WIDTH,
+  CHART_HEIGHT,
+  clampLabelCenter,
+  getBucketCenter,
+} from './layout';
+
+// How many buckets apart the date labels may stand, so that they fall on weeks or quarters.
+const LABEL_STEPS = {
+  day: [1, 2, 7, 14, 21, 28, 35],
+  isoWeek: [4, 8, 13, 18, 27],
+  month: [3, 6, 12, 18],
+};
+
+export const ChartLabel = props => (
+  <SvgText
+    fill={colors.secondaryText}
+    fontFamily={fonts.regular}
+    fontSize={AXIS_FONT_SIZE}
+    textAnchor="middle"
+    {...props}
+  />
+);
+
+const buildDateTicks = ({ unit, buckets }, { x, width }, format) => {
+  const formatLabel = ({ startDate }) =>
+    unit === 'month'
+      ? format.date(startDate, 'shortMonth', true)
+      : format.date(startDate, 'short', false);
+  const [left, right] = x.range();
+  const labelWidth = (formatLabel(buckets.at(-1)).length + 2) * CHARACTER_WIDTH;
+  const minStep = labelWidth / ((right - left) / buckets.length);
+  const step = LABEL_STEPS[unit].find(candidate => candidate >= minStep) ?? buckets.length;
+
+  return buckets
+    .filter((_, index) => index % step === 0)
+    .map(bucket => ({
+      key: bucket.startDate,
+      label: formatLabel(bucket),
+      center: getBucketCenter(bucket, x),
+    }))
+    .filter(({ center, label }) => clampLabelCenter(center, label, width) >= center);
+};
+
+export const ChartAxes = ({ series, layout }) => {
+  const format = useFormat();
+  const { x, y, valueTicks, width } = layout;
+  const [left, right] = x.range();
+
+  return (
+    <>
+      {valueTicks.map(({ value, label }) => (
+        <Fragment key={value}>
+          <Line x1={left} x2={right} y1={y(value)} y2={y(value)} stroke={colors.border} />
+          <ChartLabel x={left - AXIS_LABEL_GAP} y={y(value) + 4} textAnchor="end">
+            {label}
+          </ChartLabel>
+        </Fragment>
+      ))}
+      {buildDateTicks(series, layout, format).map(({ key, label, center }) => (
+        <ChartLabel key={key} x={clampLabelCenter(center, label, width)} y={CHART_HEIGHT - 6}>
+          {label}
+        </ChartLabel>
+      ))}
+    </>
+  );
+};
