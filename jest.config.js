@@ -24,6 +24,9 @@ module.exports = {
   fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/removeIntlFeatures.js'],
   setupFilesAfterEnv: ['<rootDir>/test/setUpJest.js'],
-  transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
 };

@@ -3,11 +3,10 @@ import { useEffect, useState } from 'react';
 const DEBOUNCE_MS = 250;
 
 /**
- * Holds a search field's text. `search` follows it once typing pauses, and is undefined while
- * blank, so that an unsearched list has one cache key.
+ * Follows `text` once typing pauses. It is undefined while blank, so that an unsearched list has
+ * one cache key.
  */
-export const useSearch = () => {
-  const [text, setText] = useState('');
+export const useDebouncedSearch = text => {
   const [search, setSearch] = useState();
 
   useEffect(() => {
@@ -15,5 +14,14 @@ export const useSearch = () => {
     return () => clearTimeout(timer);
   }, [text]);
 
-  return { search, searchFieldProps: { value: text, onChangeText: setText } };
+  return search;
+};
+
+/** Holds a search field's text, and the `search` that follows it. */
+export const useSearch = () => {
+  const [text, setText] = useState('');
+  return {
+    search: useDebouncedSearch(text),
+    searchFieldProps: { value: text, onChangeText: setText },
+  };
 };

@@ -3,13 +3,37 @@
 import { chainApi } from '../api/chainApi';
 import { messageApi } from '../api/messageApi';
 import { taskApi } from '../api/taskApi';
+import { planApi } from '../api/planApi';
+import { salesApi } from '../api/salesApi';
+import { storeApi } from '../api/storeApi';
 
+const DETAILED_PLAN_COUNT = 10;
 const RECENT_CONVERSATION_COUNT = 10;
 
 /** @param {import('./prefetcher').PrefetchContext} context */
 const prefetchChains = async ({ fetchQuery, cacheRecords }) => {
   const page = await fetchQuery(chainApi.endpoints.listChains, {});
   await cacheRecords(chainApi.endpoints.getChain, page?.items ?? []);
+};
+
+/** Each listed plan opens and takes entries; those furthest behind also have their details. */
+const prefetchActivePlans = async ({ fetchQuery, cacheRecords, permissions }) => {
+  const dashboard = await fetchQuery(planApi.endpoints.getDashboard);
+  if (!permissions.canReadPlans) return;
+  const page = await fetchQuery(planApi.endpoints.listPlans, {});
+  const activePlans = dashboard?.plans ?? [];
+  const plans = [...activePlans, ...(page?.items ?? [])];
+  await cacheRecords(planApi.endpoints.getPlan, plans);
+
+  const chainIds = plans.filter(({ status }) => status === 'active').map(({ chainId }) => chainId);
+  for (const chainId of new Set(chainIds)) {
+    await fetchQuery(storeApi.endpoints.listStoreOptions, chainId);
+  }
+  for (const { id: planId } of activePlans.slice(0, DETAILED_PLAN_COUNT)) {
+    await fetchQuery(salesApi.endpoints.listDailyTotals, { planId });
+    await fetchQuery(salesApi.endpoints.listStoreTotals, { planId });
+    await fetchQuery(salesApi.endpoints.listPlanEntries, { planId });
+  }
 };
 
 /** A task opens from its list item, so the lists are enough to work on it. */
@@ -27,4 +51,9 @@ const prefetchRecentConversations = async ({ fetchQuery, cacheRecords }) => {
   }
 };
 
-export const WORKING_SET = [prefetchChains, prefetchOpenTasks, prefetchRecentConversations];
+export const WORKING_SET = [
+  prefetchChains,
+  prefetchOpenTasks,
+  prefetchActivePlans,
+  prefetchRecentConversations,
+];

@@ -6,7 +6,13 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A filter or a shortcut. `hasMenu` marks one that opens a picker. */
-export const Chip = ({ label, isSelected = false, hasMenu = false, onPress }) => {
+export const Chip = ({
+  label,
+  isSelected = false,
+  hasMenu = false,
+  isRemovable = false,
+  onPress,
+}) => {
   const { color, backgroundColor } = tones[isSelected ? 'selected' : 'neutral'];
   const selectionProps = hasMenu ? {} : { role: 'checkbox', 'aria-checked': isSelected };
   return (
@@ -16,6 +22,7 @@ export const Chip = ({ label, isSelected = false, hasMenu = false, onPress }) =>
           {label}
         </Text>
         {hasMenu && <Icon name="chevron-down" size={16} color={color} />}
+        {isRemovable && <Icon name="close" size={16} color={color} />}
       </View>
     </Touchable>
   );

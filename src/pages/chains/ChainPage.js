@@ -21,6 +21,7 @@ import { PreviewCard } from '../common/PreviewCard';
 import { ResourceContent } from '../common/ScrollContent';
 import { ChainContactsCard } from '../team/ChainContactsCard';
 import { StoreRow } from './StoreRow';
+import { PlansCard } from '../plans/PlansCard';
 
 const useToggleArchived = chain => {
   const { t } = useTranslation();
@@ -116,6 +117,13 @@ export const ChainPage = ({ navigation, route }) => {
               emptyMessage={t(canEdit ? 'chains.noStores.message' : 'chains.noStores.title')}
               onSeeAll={() => navigation.navigate(ROUTES.STORES, { chain })}
             />
+            {permissions.canReadPlans && (
+              <PlansCard
+                scope={{ chainId }}
+                name={chain.name}
+                canCreate={permissions.canEditPlans && !archived}
+              />
+            )}
             <ChainContactsCard chain={chain} />
             {Boolean(contactNote) && (
               <Card>

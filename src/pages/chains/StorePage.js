@@ -11,6 +11,8 @@ import { Page } from '../common/Page';
 import { ResourceContent } from '../common/ScrollContent';
 import { StoreTasksCard } from '../tasks/StoreTasksCard';
 import { StoreStatusChip } from './StoreRow';
+import { PlansCard } from '../plans/PlansCard';
+import { EntriesCard } from '../sales/EntriesCard';
 
 const TEXT_FIELDS = ['address', 'city', 'externalCode'];
 
@@ -48,6 +50,12 @@ export const StorePage = ({ navigation, route }) => {
               ))}
             </Card>
             <StoreTasksCard store={store} />
+            {permissions.canReadPlans && (
+              <>
+                <PlansCard scope={{ storeId }} name={store.name} />
+                <EntriesCard store={store} />
+              </>
+            )}
           </>
         )}
       </ResourceContent>

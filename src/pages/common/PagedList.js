@@ -9,6 +9,7 @@ import { SectionHeader } from '../../widgets/SectionHeader';
 import { LoadState } from './LoadState';
 
 const FLOATING_BUTTON_CLEARANCE = 88;
+const SKELETONS = { rows: 'rows', cards: 'cards', table: 'cardRows' };
 
 export const NextPageStatus = ({ list }) => {
   const { t } = useTranslation();
@@ -33,7 +34,8 @@ export const NextPageStatus = ({ list }) => {
  *
  * @param {(item, index) => import('react').ReactNode} props.renderItem
  * @param {object[]} [props.items] Replaces `list.items`, for instance to add queued writes.
- * @param {'rows' | 'cards'} [props.layout] Rows join into one card; cards stand apart.
+ * @param {'rows' | 'cards' | 'table'} [props.layout] Rows join into one card, cards stand apart,
+ *   and a table's rows run from edge to edge.
  * @param {(item) => string} [props.getSectionTitle] Groups consecutive items under a heading.
  * @param {string} [props.search] With it, an empty list reads "No results".
  */
@@ -68,6 +70,7 @@ export const PagedList = ({
     neighbour !== undefined && getSectionTitle?.(item) === getSectionTitle?.(neighbour);
 
   const renderListItem = ({ item, index }) => {
+    if (layout === 'table') return renderItem(item, index);
     const isFirst = !isSameSection(item, items[index - 1]);
     const isLast = !isSameSection(item, items[index + 1]);
     const rowStyle = [styles.row, isFirst && styles.firstRow, isLast && styles.lastRow];
@@ -97,14 +100,19 @@ export const PagedList = ({
       tabIndex={0}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, hasFloatingButton && styles.aboveFloatingButton]}
+      contentContainerStyle={[
+        styles.content,
+        layout !== 'table' && styles.padded,
+        hasFloatingButton && styles.aboveFloatingButton,
+      ]}
       {...props}
     />
   );
 };
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: spacing.gutter, paddingTop: spacing.sm },
+  content: { flexGrow: 1 },
+  padded: { padding: spacing.gutter, paddingTop: spacing.sm },
   aboveFloatingButton: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   header: { gap: spacing.md, marginBottom: spacing.md },
   footer: { padding: spacing.lg },

@@ -17,6 +17,9 @@ import { AddEntryButton } from '../sales/AddEntryButton';
 import { PlanSummary } from './PlanSummary';
 import { usePlanActions } from './usePlanActions';
 import { usePlanText } from './usePlanText';
+import { EntriesCard, FailedEntriesCard } from '../sales/EntriesCard';
+import { SalesChartCard } from '../sales/SalesChartCard';
+import { StoreTotalsCard } from '../sales/StoreTotalsCard';
 
 const MENU_ACTION_NAMES = {
   draft: ['copy', 'delete'],
@@ -56,10 +59,10 @@ export const PlanPage = ({ route }) => {
   const status = plan && getPlanStatus(plan, today);
   const actions = usePlanActions(plan);
 
-  const menu = plan && (
+  const menu = plan && canEditPlans && (
     <OverflowMenu
       title={plan.product}
-      actions={[...MENU_ACTION_NAMES[status].map(name => canEditPlans && actions[name])]}
+      actions={MENU_ACTION_NAMES[status].map(name => actions[name])}
     />
   );
 
@@ -96,6 +99,14 @@ export const PlanPage = ({ route }) => {
           <>
             <StatusBanner plan={plan} status={status} />
             <PlanSummary plan={plan} />
+            {status !== 'draft' && (
+              <>
+                <FailedEntriesCard planId={planId} />
+                <SalesChartCard plan={plan} />
+                <StoreTotalsCard plan={plan} />
+                <EntriesCard planId={planId} hasFailedEntries={false} />
+              </>
+            )}
             {plan.hasEntries && <PlanUploadsCard plan={plan} />}
           </>
         )}

@@ -22,7 +22,8 @@ export const PlanStoresPage = withPlan(({ plan, route }) => {
   const { search, searchFieldProps } = useSearch();
   const [hasNoRecentFigures, setHasNoRecentFigures] = useState(route.params.hasNoRecentFigures);
   const { list, headerProps, renderRow } = useStoreTable(plan, { search, hasNoRecentFigures });
-  const canFilter = isPlanRunning(plan) || hasNoRecentFigures || list.data?.noRecentFiguresCount > 0;
+  const canFilter =
+    isPlanRunning(plan) || hasNoRecentFigures || list.data?.noRecentFiguresCount > 0;
   const emptyKey = hasNoRecentFigures ? 'sales.stores.noneFlagged' : 'chains.noStores';
 
   const toolbar = (
@@ -75,5 +76,10 @@ export const PlanStoresPage = withPlan(({ plan, route }) => {
 
 const styles = StyleSheet.create({
   searchOnly: { paddingBottom: spacing.md },
-  table: { backgroundColor: colors.surface, borderColor: colors.border, borderTopWidth: 1, flex: 1 },
+  table: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderTopWidth: 1,
+    flex: 1,
+  },
 });

@@ -28,7 +28,8 @@ export const useSaveEntry = plan => {
     const target = format.amount(plan.target, plan);
     const longDate = format.date(date, 'long');
     if (date > today && !(await askQuestion('futureDate', { date: longDate }))) return false;
-    if (value > plan.target && !(await askQuestion('aboveTarget', { amount, target }))) return false;
+    if (value > plan.target && !(await askQuestion('aboveTarget', { amount, target })))
+      return false;
 
     const { id: planId, product, metric, currency } = plan;
     const display = { product, metric, currency, storeName: store.name };

@@ -74,7 +74,10 @@ export const useStoreTable = (plan, { search, hasNoRecentFigures } = {}) => {
   const columns = useColumns(plan, list.items);
 
   const openStore = ({ storeId, storeName }) =>
-    navigation.push(ROUTES.PLAN_STORE, { planId: plan.id, store: { id: storeId, name: storeName } });
+    navigation.push(ROUTES.PLAN_STORE, {
+      planId: plan.id,
+      store: { id: storeId, name: storeName },
+    });
 
   return {
     list,

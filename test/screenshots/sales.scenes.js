@@ -1,0 +1,163 @@
+import { createWorkspace } from '../e2e/support/api';
+import { fillField, getText, openApp, pressButton } from '../e2e/support/app';
+import { createActivePlan, getDate } from '../e2e/support/plans';
+import { definePageScenes, defineScene } from './support/scenes';
+
+const buildValues = (count, getValue) =>
+  Array.from({ length: count }, (_, index) => getValue(index));
+
+// `values` has one item for each `step` days from the start; null is a day without figures.
+const CHART_EXTREMES = {
+  'one-day': { days: [0, 0], target: 50, values: [36] },
+  'three-years': {
+    days: [-800, 294],
+    target: 66_000,
+    step: 8,
+    values: buildValues(100, index => 380 + ((index * 37) % 190)),
+  },
+  'one-year': {
+    days: [-200, 164],
+    target: 20_000,
+    step: 7,
+    values: buildValues(29, index => 300 + ((index * 53) % 170)),
+  },
+  gaps: {
+    days: [-13, 17],
+    target: 900,
+    values: [30, 42, null, null, 0, 35, null, null, null, 51, 28],
+  },
+  outlier: { days: [-9, 21], target: 1000, values: [30, 42, 28, 3600, 35, 31, 18, 40, 33, 29] },
+  trillion: { days: [-4, 5], target: 1e12, values: [9e10, 1.2e11, 8e10, 1.1e11, 99_999_999_999.5] },
+};
+
+const openPlan = ({ page }) => pressButton(page, /^Vitamin D3/);
+
+const openStoreTable = async context => {
+  await openPlan(context);
+  await pressButton(context.page, context.t('sales.stores.all', { amount: '' }));
+};
+
+const openEntries = async context => {
+  await openPlan(context);
+  await context.page
+    .getByRole('button', { name: context.t('common.seeAll') })
+    .first()
+    .click();
+};
+
+const captureChart = async ({ page, t, capture }) => {
+  await page.getByRole('slider').evaluate(chart => chart.scrollIntoView({ block: 'end' }));
+  await capture('bars');
+  await page.getByRole('radio', { name: t('sales.chart.runningTotal') }).click();
+  await capture('running-total');
+};
+
+defineScene('chart', ['manager'], async context => {
+  await openPlan(context);
+  await captureChart(context);
+  await context.page.getByRole('slider').click({ position: { x: 120, y: 80 } });
+  await context.capture('selected');
+});
+
+Object.entries(CHART_EXTREMES).forEach(([name, { days, target, values, step = 1 }]) =>
+  defineScene(`chart--${name}`, [], async context => {
+    const workspace = await createWorkspace(context.request);
+    const [startDate, endDate] = days.map(getDate);
+    const plan = await createActivePlan(workspace, { startDate, endDate, target });
+    const entries = values
+      .map((value, index) => ({
+        storeId: workspace.store.id,
+        date: getDate(days[0] + index * step),
+        value,
+      }))
+      .filter(({ value }) => value !== null);
+    for (const entry of entries) await workspace.manager.post(`/plans/${plan.id}/entries`, entry);
+    await openApp(context.page, workspace.manager.email);
+    await openPlan(context);
+    await captureChart(context);
+  })
+);
+
+definePageScenes('plan-stores', {
+  roles: ['manager'],
+  requests: /store-totals\?.*sortBy/,
+  open: async context => {
+    await openStoreTable(context);
+    await pressButton(
+      context.page,
+      context.t('common.sort.by', { label: context.t('sales.stores.lastEntry') })
+    );
+  },
+});
+
+defineScene('plan-store', ['manager'], async context => {
+  const { page, t, capture } = context;
+  await openPlan(context);
+  await pressButton(page, t('sales.stores.show'), { exact: true });
+  await capture('flagged-stores');
+  await pressButton(page, /^Market Square/);
+  await capture('', { isWhole: true });
+});
+
+definePageScenes('entries', {
+  roles: ['manager'],
+  requests: /entries\?.*includeVoided/,
+  open: async context => {
+    await openEntries(context);
+    await context.page
+      .getByRole('checkbox', { name: context.t('sales.entries.includeVoided') })
+      .click();
+  },
+});
+
+defineScene('entry', [], async context => {
+  const { page, request, t, capture } = context;
+  const workspace = await createWorkspace(request);
+  const { manager, store } = workspace;
+  const plan = await createActivePlan(workspace);
+  const url = `/plans/${plan.id}/entries`;
+  const entry = await manager.post(url, { storeId: store.id, date: getDate(), value: 200 });
+  await manager.patch(`${url}/${entry.id}`, { value: 20 });
+  await openApp(page, manager.email);
+  await openPlan(context);
+  await pressButton(page, new RegExp(t('sales.entry.corrected')));
+  await capture('corrected');
+  await pressButton(page, t('sales.correct.action'));
+  await capture('correction-form');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('sales.void.action'));
+  await capture('void-question');
+  await pressButton(page, t('sales.void.confirm'));
+  await getText(page, t('sales.entry.voidedNotice')).waitFor();
+  await capture('voided');
+});
+
+defineScene('entry-form', [], async context => {
+  const { page, request, t, capture } = context;
+  const workspace = await createWorkspace(request);
+  const { manager, store } = workspace;
+  const plan = await createActivePlan(workspace);
+  await manager.post(`/plans/${plan.id}/entries`, {
+    storeId: store.id,
+    date: getDate(),
+    value: 20,
+  });
+  await openApp(page, manager.email);
+  await openPlan(context);
+  await pressButton(page, t('sales.add'));
+  await fillField(page, t('sales.form.value.units'), '1,2.3');
+  await pressButton(page, t('common.save'), { exact: true });
+  await capture('invalid');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.context().setOffline(true);
+  await fillField(page, t('sales.form.value.units'), '36');
+  await capture('offline');
+  await pressButton(page, t('common.save'), { exact: true });
+  await capture('pending', { isWhole: true });
+
+  await manager.post(`/plans/${plan.id}/status`, { status: 'closed' });
+  await page.context().setOffline(false);
+  await getText(page, t('sales.entries.failedTitle')).waitFor();
+  await capture('refused');
+});
