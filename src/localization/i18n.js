@@ -10,10 +10,20 @@ export const LANGUAGES = ['en', 'es'];
 export const getSupportedLanguage = languageCode =>
   LANGUAGES.includes(languageCode) ? languageCode : LANGUAGES[0];
 
+/** Spanish has a plural category for whole millions. Our strings read the same as for `other`. */
+const addManyForms = strings =>
+  Object.fromEntries(
+    Object.entries(strings).flatMap(([key, value]) => {
+      if (typeof value !== 'string') return [[key, addManyForms(value)]];
+      const keys = key.endsWith('_other') ? [key, key.replace(/other$/, 'many')] : [key];
+      return keys.map(name => [name, value]);
+    })
+  );
+
 const buildTranslation = language => {
   const topics = Object.entries(TOPICS).map(([name, topic]) => [name, topic[language]]);
   const errors = Object.assign({}, ...topics.map(([, strings]) => strings.errors));
-  return { ...Object.fromEntries(topics), errors };
+  return addManyForms({ ...Object.fromEntries(topics), errors });
 };
 
 export const i18n = createInstance();

@@ -38,7 +38,7 @@ export const useCellStyles = columns => {
 
   return columns.map(({ width }, index) => {
     if (index === 0) return isStacked ? styles.fullWidth : styles.flexible;
-    if (index === 1 && isStacked) return styles.flexible;
+    if (index === 1 && isStacked) return styles.lineStart;
     return [styles.fixed, { width: width * Math.min(fontScale, MAX_WIDTH_SCALE) }];
   });
 };
@@ -46,5 +46,7 @@ export const useCellStyles = columns => {
 const styles = StyleSheet.create({
   fullWidth: { alignItems: 'flex-start', width: '100%' },
   flexible: { alignItems: 'flex-start', flex: 1 },
+  // With no basis it would fit, zero wide, at the end of the first column's line.
+  lineStart: { alignItems: 'flex-start', flexBasis: 1, flexGrow: 1 },
   fixed: { alignItems: 'flex-end', paddingLeft: spacing.xs },
 });
