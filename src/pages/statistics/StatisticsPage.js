@@ -120,7 +120,7 @@ export const StatisticsPage = ({ navigation }) => {
   return (
     <Page
       title={t('statistics.title')}
-      subtitle={format.details(ownChainName, format.period(query.startDate, query.endDate))}
+      subtitle={format.period(query.startDate, query.endDate)}
       resource={resource}
       toolbar={<StatisticsFilters filter={filter} planOptions={planOptions} />}
       footer={footer}

@@ -225,7 +225,7 @@ describe('the report', () => {
 
     const { html } = await exportReport(workspace);
 
-    expect(html).toMatch(/Figures as of.*18 Mar 2027, 9:14.*Zinc.*20 Mar 2027, 16:00/s);
+    expect(html).toMatch(/Created.*20 Mar 2027, 16:00.*Figures as of.*18 Mar 2027, 9:14.*Zinc/s);
   });
 
   test('shows progress, and is created once on a double tap', async () => {

@@ -5,15 +5,17 @@ import { useFormat } from '../../hooks/useFormat';
 import { HORIZONTAL_INSET, MAX_WIDTH_SCALE } from '../../widgets/table/columns';
 import { AMOUNT_COLUMNS } from './statisticsRows';
 
-const PERCENT_WIDTH = 62;
+const PERCENT_WIDTH = 68;
 const MAX_AMOUNT_WIDTH = 110;
 // Four figures share a phone's width, so they are shortened. The report has them in full.
 const MIN_ROUNDED_AMOUNT = 1000;
 const MIN_COMPACT_AMOUNT = 1_000_000;
+const COMPACT_DIGIT_COUNT = 3;
 
 const formatAmount = (amount, row, format) => {
   if (amount === null) return null;
-  if (amount >= MIN_COMPACT_AMOUNT) return format.compact(amount);
+  if (amount >= MIN_COMPACT_AMOUNT)
+    return format.compact(Number(amount.toPrecision(COMPACT_DIGIT_COUNT)));
   return format.value(amount >= MIN_ROUNDED_AMOUNT ? Math.round(amount) : amount, row);
 };
 

@@ -156,15 +156,15 @@ export const buildReportHtml = (view, context) => {
       </head>
       <body>
         <header>
+          <p class="note">
+            ${t('statistics.report.created', { time: format.fullTimestamp(Date.now()) })}
+          </p>
           <p class="organisation">${view.organisationName}</p>
           <h1>${title}</h1>
         </header>
         <div class="filters">${renderFilters(view, context)}</div>
         <div class="headlines">${renderHeadlines(view, context)}</div>
         ${body}
-        <footer class="note">
-          ${t('statistics.report.footer', { time: format.fullTimestamp(Date.now()) })}
-        </footer>
       </body>
     </html>`.markup;
 };

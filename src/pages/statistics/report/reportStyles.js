@@ -2,7 +2,12 @@ import { colors } from '../../../globalStyles';
 
 // The PDF renderers cannot load the app's fonts, so the report names the system's.
 export const REPORT_CSS = `
-@page { size: A4; margin: 16mm 14mm; }
+@page {
+  size: A4; margin: 16mm 14mm;
+  @bottom-right {
+    color: ${colors.secondaryText}; content: counter(page) ' / ' counter(pages); font: 8pt sans-serif;
+  }
+}
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body {
   color: ${colors.text}; font: 9.5pt/1.35 Inter, Roboto, -apple-system, Helvetica, Arial, sans-serif;
@@ -12,6 +17,7 @@ h1, h2, .figure { font-family: 'Roboto Slab', Georgia, serif; font-weight: 700; 
 h1 { font-size: 21pt; margin: 2pt 0 0; }
 h2 { font-size: 13pt; margin: 20pt 0 4pt; page-break-after: avoid; }
 p { margin: 0; }
+header .note { float: right; margin-left: 12pt; }
 header { border-bottom: 2pt solid ${colors.primary}; padding-bottom: 10pt; }
 .organisation { color: ${colors.primary}; font-size: 11pt; font-weight: 600; }
 .note { color: ${colors.secondaryText}; font-size: 8.5pt; font-weight: 400; }
@@ -34,7 +40,6 @@ td { border-bottom: 0.5pt solid ${colors.border}; }
 .number { font-variant-numeric: tabular-nums; text-align: right; white-space: nowrap; }
 .status { font-size: 8.5pt; font-weight: 600; white-space: nowrap; }
 .bars .bar { width: 42%; }
-.bars .number, .bars .status { width: 1%; }
+.bars .number { width: 1%; }
 svg { display: block; }
-footer { margin-top: 14pt; }
 `;
