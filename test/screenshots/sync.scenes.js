@@ -10,15 +10,14 @@ defineScene('sync-status', ALL_ROLES, async ({ page, t, capture }) => {
 defineScene('sync-status', [], async ({ page, request, t, capture }) => {
   const { manager, employee, task } = await createAssignedTask(request);
   await openTask(page, employee.email, t('common.tabs.tasks'));
-  await page.route('**/api/**', route => route.abort());
+  await page.context().setOffline(true);
   await pressButton(page, t('tasks.start'));
   await pressButton(page, t('sync.title'));
   await getText(page, t('sync.state.offline')).waitFor();
   await capture('pending');
 
   await manager.post(`/tasks/${task.id}/status`, { status: 'cancelled' });
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await pressButton(page, t('sync.syncNow'));
+  await page.context().setOffline(false);
   await getText(page, t('sync.state.failed')).waitFor();
   await capture('not-sent');
   await pressButton(page, t('sync.discard.action'));
