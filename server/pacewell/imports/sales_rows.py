@@ -163,6 +163,8 @@ class SalesRowReader:
             return "total"
         if not (date_text or value_text):
             return "empty"
+        if self._stores.find_stores(store_cell):
+            return None
         if not (store_text or value_text) or not (has_number or has_date):
             # A note, a repeated header, or a row of units under the header.
             return "title"

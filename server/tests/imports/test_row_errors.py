@@ -24,6 +24,7 @@ VALID_FILE = f"{HEADER}12,2027-03-01,5\n"
         (",2027-03-02,5", "missing_store"),
         ("12,,5", "missing_date"),
         ("12,soon,5", "invalid_date"),
+        ("12,n/a,n/a", "invalid_date"),
         ("12,2027-04-02,5", "date_outside_plan"),
         ("12,2027-03-02,", "missing_value"),
         ("12,2027-03-02,five", "invalid_value"),

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingVertical: spacing.sm,
   },
-  label: { maxWidth: '42%' },
+  label: { marginRight: spacing.md, maxWidth: '42%' },
   value: { flex: 1 },
   text: { textAlign: 'right' },
 });

@@ -4,26 +4,37 @@ import { spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
 import { Text } from '../../widgets/Text';
 
-/** @param {{label: string, count: number, isProblem?: boolean}[]} props.counts */
-export const CountRow = ({ counts }) => {
+const Count = ({ label, count, isProblem = false }) => {
   const format = useFormat();
   return (
-    <View style={styles.row}>
-      {counts.map(({ label, count, isProblem }) => (
-        <View key={label} accessible style={styles.count}>
-          <Text variant="title" color={isProblem && count > 0 ? 'error' : 'text'}>
-            {format.number(count)}
-          </Text>
-          <Text variant="caption" color="secondaryText">
-            {label}
-          </Text>
-        </View>
-      ))}
+    <View accessible style={styles.count}>
+      <Text variant="title" color={isProblem && count > 0 ? 'error' : 'text'}>
+        {format.number(count)}
+      </Text>
+      <Text variant="caption" color="secondaryText">
+        {label}
+      </Text>
     </View>
   );
 };
 
+/**
+ * Four counts on one line, or two by two where they do not fit.
+ * @param {{label: string, count: number, isProblem?: boolean}[]} props.counts
+ */
+export const CountRow = ({ counts }) => (
+  <View style={styles.row}>
+    {[counts.slice(0, 2), counts.slice(2)].map(([first, second]) => (
+      <View key={first.label} style={styles.pair}>
+        <Count {...first} />
+        <Count {...second} />
+      </View>
+    ))}
+  </View>
+);
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  count: { flexGrow: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  pair: { flexDirection: 'row', flexGrow: 1, maxWidth: '100%', minWidth: 158 },
+  count: { flex: 1 },
 });

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
 import { Avatar } from '../../widgets/Avatar';
 import { Card } from '../../widgets/Card';
 import { IconButton } from '../../widgets/IconButton';
 import { ListRow } from '../../widgets/ListRow';
-import { Text } from '../../widgets/Text';
+import { Footnote } from './Footnote';
 
 /** The picked file, what it holds, and which of its rows are left out. */
 export const FileCard = ({ upload: { file, preview, activity, pickFile }, details = [] }) => {
@@ -35,13 +37,15 @@ export const FileCard = ({ upload: { file, preview, activity, pickFile }, detail
             />
           )
         }
-      >
-        {ignored.length > 0 && (
-          <Text variant="caption" color="secondaryText">
-            {t('imports.ignored.list', { list: ignored.join(', ') })}
-          </Text>
-        )}
-      </ListRow>
+        style={styles.row}
+      />
+      {ignored.length > 0 && (
+        <Footnote>{t('imports.ignored.list', { list: ignored.join(', ') })}</Footnote>
+      )}
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  row: { paddingRight: spacing.xs },
+});

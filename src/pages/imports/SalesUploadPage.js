@@ -69,7 +69,7 @@ export const SalesUploadPage = ({ route }) => {
   return (
     <UploadPage
       title={t('imports.sales.title')}
-      subtitle={format.details(plan.product, plan.chainName)}
+      subtitle={plan.product}
       upload={upload}
       intro={
         <UploadIntro kind="sales" id={plan.id} roles={roles} templateEndpoint={getSalesTemplate} />

@@ -28,7 +28,8 @@ const StoreChanges = ({ preview: { summary, rows, newStores, updatedStores } }) 
   const buildRow = ({ name, externalCode, city, address }, index) => ({
     key: index,
     label: externalCode ?? t('imports.stores.noCode'),
-    text: format.details(name, address, city),
+    text: name,
+    detail: format.details(address, city),
   });
 
   return (

@@ -8,12 +8,14 @@ import { Button } from '../../widgets/Button';
 import { Card } from '../../widgets/Card';
 import { SectionHeader } from '../../widgets/SectionHeader';
 import { Text } from '../../widgets/Text';
+import { Footnote } from './Footnote';
 
 const COLLAPSED_ROW_COUNT = 4;
 
 /**
  * A card of labelled lines that starts collapsed.
- * @param {{key: string | number, label: string, text: string}[]} props.rows The first of `totalCount`.
+ * @param {{key: string | number, label: string, text: string, detail?: string}[]} props.rows
+ *   The first of `totalCount` lines.
  */
 export const StripedListCard = ({ title, rows, totalCount, note }) => {
   const { t } = useTranslation();
@@ -31,22 +33,25 @@ export const StripedListCard = ({ title, rows, totalCount, note }) => {
   return (
     <Card isFlush>
       <SectionHeader isInset title={title} />
-      {visibleRows.map(({ key, label, text }, index) => (
+      {visibleRows.map(({ key, label, text, detail }, index) => (
         <View key={key} style={[styles.row, index % 2 === 0 && styles.stripe]}>
           <Text variant="caption" color="secondaryText" style={styles.label}>
             {label}
           </Text>
-          <Text style={styles.text}>{text}</Text>
+          <View style={styles.text}>
+            <Text>{text}</Text>
+            {Boolean(detail) && (
+              <Text variant="caption" color="secondaryText">
+                {detail}
+              </Text>
+            )}
+          </View>
         </View>
       ))}
       {!isComplete && (
         <Button variant="text" label={t('imports.showMore')} onPress={() => setIsExpanded(true)} />
       )}
-      {notes.length > 0 && (
-        <Text variant="caption" color="secondaryText" style={styles.note}>
-          {notes.join(' ')}
-        </Text>
-      )}
+      {notes.length > 0 && <Footnote>{notes.join(' ')}</Footnote>}
     </Card>
   );
 };
@@ -62,10 +67,4 @@ const styles = StyleSheet.create({
   stripe: { backgroundColor: colors.tableStripe },
   label: { maxWidth: '35%', minWidth: 60 },
   text: { flex: 1 },
-  note: {
-    borderColor: colors.border,
-    borderTopWidth: 1,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
 });

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { importApi } from '../../api/importApi';
-import { useFormat } from '../../hooks/useFormat';
 import { usePagedList } from '../../hooks/useResource';
 import { EmptyState } from '../../widgets/EmptyState';
 import { Page } from '../common/Page';
@@ -11,15 +10,10 @@ import { UploadRow } from './UploadRow';
 export const UploadHistoryPage = ({ route }) => {
   const { plan } = route.params;
   const { t } = useTranslation();
-  const format = useFormat();
   const list = usePagedList(importApi.endpoints.listSalesImports, plan.id);
 
   return (
-    <Page
-      title={t('imports.history.title')}
-      subtitle={format.details(plan.product, plan.chainName)}
-      resource={list}
-    >
+    <Page title={t('imports.history.title')} subtitle={plan.product} resource={list}>
       <PagedList
         list={list}
         renderItem={upload => <UploadRow plan={plan} upload={upload} />}

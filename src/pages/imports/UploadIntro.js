@@ -68,7 +68,7 @@ export const UploadIntro = ({ kind, id, roles, templateEndpoint }) => {
 };
 
 const styles = StyleSheet.create({
-  lead: { alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.sm },
+  lead: { alignItems: 'center', gap: spacing.md, padding: spacing.sm },
   centred: { textAlign: 'center' },
   table: {
     borderColor: colors.border,

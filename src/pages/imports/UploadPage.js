@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +17,7 @@ import { FileCard } from './FileCard';
 import { QuestionCard } from './QuestionCard';
 import { canRetry, UploadFooter } from './UploadFooter';
 
-/** The open questions first, then `children`, then the choices that have a value. */
+/** The open questions first, then `children`, then the other choices. */
 const PreviewContent = ({ upload, choices, children }) => {
   const { t } = useTranslation();
   const { questions } = upload.preview;
@@ -86,6 +87,12 @@ export const UploadPage = ({
   const { file, preview, previewError, options } = upload;
   const markSaved = useDiscardGuard(hasChanges !== false && Object.keys(options).length > 0);
 
+  // A change made at the bottom of the page shows its questions and its effect at the top.
+  const scrollRef = useRef(null);
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0 });
+  }, [preview]);
+
   const [commit] = useAction(async () => {
     // The button's label names the skipped rows, so pressing it is the user's consent.
     const skipInvalidRows = preview.rows.skippedCount > 0;
@@ -104,7 +111,7 @@ export const UploadPage = ({
       offlineMessage={t('imports.offline')}
       footer={<UploadFooter upload={upload} hasChanges={hasChanges} onCommit={commit} />}
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         {file ? <FileCard upload={upload} details={fileDetails} /> : intro}
         {file && !preview && !previewError && <Skeleton shape="detail" />}
         {!preview && previewError && <PreviewFailure error={previewError} />}

@@ -91,8 +91,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
+    gap: spacing.md,
     justifyContent: 'space-between',
     marginTop: spacing.xs,
   },
-  undoButton: { marginRight: -spacing.md, marginVertical: -spacing.md },
+  undoButton: { marginVertical: -spacing.md, paddingHorizontal: 0 },
 });
