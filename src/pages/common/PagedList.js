@@ -9,7 +9,6 @@ import { SectionHeader } from '../../widgets/SectionHeader';
 import { LoadState } from './LoadState';
 
 const FLOATING_BUTTON_CLEARANCE = 88;
-const SKELETONS = { rows: 'rows', cards: 'cards', table: 'cardRows' };
 
 export const NextPageStatus = ({ list }) => {
   const { t } = useTranslation();

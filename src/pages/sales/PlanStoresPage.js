@@ -57,6 +57,7 @@ export const PlanStoresPage = withPlan(({ plan, route }) => {
         <TableHeader {...headerProps} />
         <PagedList
           layout="table"
+          skeleton="cardRows"
           list={list}
           search={search}
           keyExtractor={({ storeId }) => storeId}
