@@ -85,7 +85,7 @@ defineScene('joining', [], async ({ page, request, t, capture }) => {
   await openApp(page, email);
   await pressButton(page, t('common.moreActions'));
   await capture('account-menu');
-  await pressButton(page, t('common.close'));
+  await pressButton(page, t('common.close'), { exact: true });
   await pressButton(page, t('team.accept.check'));
   await capture('no-invites');
 

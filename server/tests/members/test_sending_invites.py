@@ -39,6 +39,18 @@ def test_mail_to_a_known_user_is_in_their_language(mailer, manager, newcomer):
     assert mailer.sent_mail[-1].subject == "Únete a Alder Pharma en Pacewell"
 
 
+def test_production_server_delivers_the_invite_by_smtp(server, manager, organisation):
+    email = generate_email()
+    manager.patch(f"/organisations/{organisation.id}", json={"name": "Álder\nBcc: x@example.com"})
+
+    with server.create_client(server.sign_in(manager.member.user.email)) as client:
+        client.post("/invites", json={"email": email, "role": "rep"}).raise_for_status()
+
+    message = server.inbox.messages[-1]
+    assert (message["To"], message["Bcc"]) == (email, None)
+    assert message["Subject"] == "Join Álder Bcc: x@example.com on Pacewell"
+
+
 def test_invite_is_not_saved_when_the_mail_fails(monkeypatch, mailer, manager):
     def refuse_mail(_mail):
         raise UnavailableError("mail_unavailable", "SMTP is down.")

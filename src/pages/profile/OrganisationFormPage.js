@@ -10,10 +10,9 @@ import { useMembership } from '../../hooks/useMembership';
 import { useNotify } from '../../hooks/useNotify';
 import { useSubmit } from '../../hooks/useSubmit';
 import { describeTimeZone, getTimeZoneOptions } from '../../localization/timeZones';
-import { requireText } from '../../utilities/validation';
 import { SelectField } from '../../widgets/form/SelectField';
-import { TextField } from '../../widgets/form/TextField';
 import { FormPage } from '../common/FormPage';
+import { SupplierNameField } from './NameFields';
 
 export const OrganisationFormPage = ({ navigation }) => {
   const { t, i18n } = useTranslation();
@@ -43,12 +42,7 @@ export const OrganisationFormPage = ({ navigation }) => {
       onSubmit={submit}
       isSubmitting={isSubmitting}
     >
-      <TextField
-        name="name"
-        label={t('signIn.organisation.name')}
-        rules={requireText(t('signIn.organisation.nameRequired'))}
-        autoCapitalize="words"
-      />
+      <SupplierNameField />
       <SelectField
         name="timeZone"
         label={t('profile.organisation.timeZone')}

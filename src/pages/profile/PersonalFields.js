@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { allowPhone, requireText } from '../../utilities/validation';
+import { allowPhone } from '../../utilities/validation';
 import { TextField } from '../../widgets/form/TextField';
+import { UserNameField } from './NameFields';
 
 export const buildPersonalValues = ({ name, phone }) => ({ name: name ?? '', phone: phone ?? '' });
 
@@ -12,14 +13,7 @@ export const PersonalFields = () => {
   const { t } = useTranslation();
   return (
     <>
-      <TextField
-        name="name"
-        label={t('signIn.organisation.userName')}
-        hint={t('signIn.organisation.userNameHint')}
-        rules={requireText(t('signIn.organisation.userNameRequired'))}
-        autoCapitalize="words"
-        autoComplete="name"
-      />
+      <UserNameField name="name" />
       <TextField
         name="phone"
         label={t('common.optional', { label: t('profile.phone') })}

@@ -10,14 +10,13 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { getCountryName, getCountryOptions } from '../../localization/regions';
 import { ROUTES } from '../../navigation/routes';
 import { selectProfile } from '../../selectors/session';
-import { requireText } from '../../utilities/validation';
 import { Button } from '../../widgets/Button';
 import { Card } from '../../widgets/Card';
 import { SelectField } from '../../widgets/form/SelectField';
-import { TextField } from '../../widgets/form/TextField';
 import { Text } from '../../widgets/Text';
 import { FormPage } from '../common/FormPage';
 import { AccountMenu } from '../profile/AccountMenu';
+import { SupplierNameField, UserNameField } from '../profile/NameFields';
 
 /** Keeps an employee who signs in before their invite arrives from creating an organisation. */
 const InviteCheckCard = ({ inviteCount, onPress }) => {
@@ -79,12 +78,7 @@ export const CreateOrganisationPage = ({ navigation }) => {
         onPress={() => navigation.navigate(ROUTES.ACCEPT_INVITE, undefined, { pop: true })}
       />
       <Text color="secondaryText">{t('signIn.organisation.introduction')}</Text>
-      <TextField
-        name="name"
-        label={t('signIn.organisation.name')}
-        rules={requireText(t('signIn.organisation.nameRequired'))}
-        autoCapitalize="words"
-      />
+      <SupplierNameField />
       <SelectField
         name="country"
         label={t('signIn.organisation.country')}
@@ -92,14 +86,7 @@ export const CreateOrganisationPage = ({ navigation }) => {
         options={countryOptions}
         rules={{ required: t('signIn.organisation.countryRequired') }}
       />
-      <TextField
-        name="userName"
-        label={t('signIn.organisation.userName')}
-        hint={t('signIn.organisation.userNameHint')}
-        rules={requireText(t('signIn.organisation.userNameRequired'))}
-        autoCapitalize="words"
-        autoComplete="name"
-      />
+      <UserNameField name="userName" />
     </FormPage>
   );
 };
