@@ -81,6 +81,23 @@ test('a camera photo is stored at 1600 px', async ({ page, request }) => {
   expect(await measureImage(page, await employee.get(`/attachments/${id}`))).toEqual([1600, 1200]);
 });
 
+test('proof shows its progress on a slow connection', async ({ page, request }) => {
+  const { employee } = await createAssignedTask(request, STARTED_TASK);
+  await openTask(page, employee.email);
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Network.enable');
+  await devTools.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 100_000,
+  });
+
+  await submitPhoto(page, 'shelf.jpg');
+
+  await expect(page.getByRole('progressbar', { name: /^Uploading [1-9]\d?%/ })).toBeVisible();
+});
+
 test('acceptance check 6: a rejection needs a reason', async ({ page, openNewPage, request }) => {
   const { manager, employee, task } = await createAssignedTask(request, {
     statuses: ['in_progress', 'submitted'],

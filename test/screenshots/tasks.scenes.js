@@ -81,6 +81,9 @@ defineScene('task-done', ['manager'], async context => {
   await pressChip(page, t('tasks.statuses.done'));
   await pressButton(page, /^Cold and flu end cap/);
   await capture('approved', { isWhole: true });
+  await pressButton(page, t('attachments.openPhoto', { name: 'shelf 1.png' }));
+  await capture('photo');
+  await pressButton(page, t('common.close'));
   await pressButton(page, t('common.back'));
   await pressButton(page, t('tasks.statuses.cancelled'));
   await capture('cancelled');
