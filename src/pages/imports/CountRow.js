@@ -1,8 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
 import { Text } from '../../widgets/Text';
+
+const MIN_PAIR_WIDTH = 158;
+// Beyond it, a pair would be wider than a small phone's card.
+const MAX_WIDTH_SCALE = 1.6;
 
 const Count = ({ label, count, isProblem = false }) => {
   const format = useFormat();
@@ -22,19 +26,22 @@ const Count = ({ label, count, isProblem = false }) => {
  * Four counts on one line, or two by two where they do not fit.
  * @param {{label: string, count: number, isProblem?: boolean}[]} props.counts
  */
-export const CountRow = ({ counts }) => (
-  <View style={styles.row}>
-    {[counts.slice(0, 2), counts.slice(2)].map(([first, second]) => (
-      <View key={first.label} style={styles.pair}>
-        <Count {...first} />
-        <Count {...second} />
-      </View>
-    ))}
-  </View>
-);
+export const CountRow = ({ counts }) => {
+  const minWidth = MIN_PAIR_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_WIDTH_SCALE);
+  return (
+    <View style={styles.row}>
+      {[counts.slice(0, 2), counts.slice(2)].map(([first, second]) => (
+        <View key={first.label} style={[styles.pair, { minWidth }]}>
+          <Count {...first} />
+          <Count {...second} />
+        </View>
+      ))}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  pair: { flexDirection: 'row', flexGrow: 1, maxWidth: '100%', minWidth: 158 },
+  pair: { flexDirection: 'row', flexGrow: 1 },
   count: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 """The values that both file formats are read into."""
 
+import re
 import unicodedata
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
@@ -9,7 +10,8 @@ from decimal import Decimal
 # CSV has only text. XLSX also has number and date cells. A blank cell is "".
 Cell = str | Decimal | date
 
-_INVISIBLE_CHARACTERS = dict.fromkeys(map(ord, "\u200b\u200e\u200f\u2060\ufeff\xad"))
+_INVISIBLE_CHARACTERS = re.compile("[\u200b\u200e\u200f\u2060\ufeff\xad]")
+_COMBINING_ACCENTS = re.compile("[\u0300-\u036f]")
 
 
 @dataclass(frozen=True)
@@ -26,7 +28,7 @@ def format_cell(cell: Cell) -> str:
         return cell.isoformat()
     if isinstance(cell, Decimal):
         return f"{cell:f}"
-    text = " ".join(unicodedata.normalize("NFC", cell).translate(_INVISIBLE_CHARACTERS).split())
+    text = " ".join(_INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFC", cell)).split())
     # Exports write ="0012" to make Excel keep the leading zeros.
     return text[2:-1] if text.startswith('="') and text.endswith('"') else text
 
@@ -37,5 +39,4 @@ def build_match_key(cell: Cell) -> str:
 
 
 def remove_accents(text: str) -> str:
-    decomposed = unicodedata.normalize("NFKD", text)
-    return "".join(character for character in decomposed if not unicodedata.combining(character))
+    return _COMBINING_ACCENTS.sub("", unicodedata.normalize("NFKD", text))

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable
 from datetime import date, timedelta
 from decimal import Decimal
+from functools import lru_cache
 from typing import Literal
 
 from babel.dates import get_day_names, get_month_names
@@ -47,8 +48,12 @@ def parse_date(cell: Cell, order: DateOrder) -> date | None:
     if not isinstance(cell, str | Decimal):
         return cell
     text = _TIME_PATTERN.sub("", remove_accents(format_cell(cell)).lower())
-    if not _DATE_CHARACTERS.fullmatch(text):
-        return None
+    return _parse_day(text, order) if _DATE_CHARACTERS.fullmatch(text) else None
+
+
+# A till's export has a different time on each row, but few days.
+@lru_cache(maxsize=4096)
+def _parse_day(text: str, order: DateOrder) -> date | None:
     if serial := _SERIAL_PATTERN.fullmatch(text):
         return _SERIAL_EPOCH + timedelta(days=int(serial[1]))
     if compact := _COMPACT_PATTERN.fullmatch(text):
