@@ -2,7 +2,9 @@ import { addDays, countDaysBetween, getPeriod, parseDate } from './dates';
 
 /** @typedef {import('../api/schema').components['schemas']['PlanOut']} Plan */
 
-export const MAX_PERIOD_YEARS = 3;
+const MAX_PERIOD_YEARS = 3;
+/** From this size, a derived amount is shown without decimals. */
+export const MIN_WHOLE_ESTIMATE = 100;
 
 /** Returns the status on `today`: a cached copy may predate the plan's `closeDate`. */
 export const getPlanStatus = ({ status, closeDate }, today) =>
@@ -44,6 +46,6 @@ export const findPeriodError = ({ startDate, endDate }) => {
 /** Rounds a derived amount, such as an average, to the digits that matter at its size. */
 export const roundEstimate = (value, { metric, decimalPlaces }) => {
   const size = Math.abs(value);
-  if (size >= 100) return Math.round(value);
+  if (size >= MIN_WHOLE_ESTIMATE) return Math.round(value);
   return Number(value.toFixed(metric === 'units' && size >= 1 ? 1 : decimalPlaces));
 };

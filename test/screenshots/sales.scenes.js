@@ -34,7 +34,7 @@ const openPlan = ({ page }) => pressButton(page, /^Vitamin D3/);
 
 const openStoreTable = async context => {
   await openPlan(context);
-  await pressButton(context.page, context.t('sales.stores.all', { amount: '' }));
+  await pressButton(context.page, new RegExp(context.t('sales.stores.all', { amount: '\\d+' })));
 };
 
 const openEntries = async context => {
@@ -155,9 +155,22 @@ defineScene('entry-form', [], async context => {
   await capture('offline');
   await pressButton(page, t('common.save'), { exact: true });
   await capture('pending', { isWhole: true });
+});
 
-  await manager.post(`/plans/${plan.id}/status`, { status: 'closed' });
-  await page.context().setOffline(false);
+defineScene('entry-refused', [], async context => {
+  const { page, request, t, capture } = context;
+  const workspace = await createWorkspace(request);
+  await createActivePlan(workspace);
+  await page.route(/entries$/, route =>
+    route.request().method() === 'POST'
+      ? route.fulfill({ status: 409, json: { code: 'plan_closed', message: '', params: {} } })
+      : route.fallback()
+  );
+  await openApp(page, workspace.manager.email);
+  await openPlan(context);
+  await pressButton(page, t('sales.add'));
+  await fillField(page, t('sales.form.value.units'), '36');
+  await pressButton(page, t('common.save'), { exact: true });
   await getText(page, t('sales.entries.failedTitle')).waitFor();
-  await capture('refused');
+  await capture('', { isWhole: true });
 });

@@ -19,7 +19,7 @@ import { usePlanText } from './usePlanText';
 export const PlanCard = ({ plan, hasPeriod = true, isRow = false }) => {
   const navigation = useNavigation();
   const format = useFormat();
-  const { describeAmounts, describeTiming } = usePlanText();
+  const { describeAmounts, describePeriod, describeTiming } = usePlanText();
   const isPublished = plan.status !== 'draft';
 
   return (
@@ -34,7 +34,7 @@ export const PlanCard = ({ plan, hasPeriod = true, isRow = false }) => {
             {format.details(
               !isRow && plan.chainName,
               plan.storeName,
-              hasPeriod && format.period(plan.startDate, plan.endDate),
+              hasPeriod && describePeriod(plan),
               (!hasPeriod || plan.status === 'closed' || plan.isReopened) && describeTiming(plan)
             )}
           </Text>

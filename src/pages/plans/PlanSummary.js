@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../globalStyles';
 import { useFormat, useToday } from '../../hooks/useFormat';
 import { addDays } from '../../utilities/dates';
-import { isPlanRunning, roundEstimate } from '../../utilities/plans';
+import { isPlanRunning, MIN_WHOLE_ESTIMATE, roundEstimate } from '../../utilities/plans';
 import { Card } from '../../widgets/Card';
 import { Icon } from '../../widgets/Icon';
 import { KeyFigures } from '../../widgets/KeyFigures';
@@ -31,6 +31,8 @@ const PlanFigures = ({ plan }) => {
   });
   const formatValue = value => format.value(value, plan);
   const formatEstimate = value => formatValue(roundEstimate(value, plan));
+  const formatRequirement = value =>
+    formatValue(value >= MIN_WHOLE_ESTIMATE ? Math.ceil(value) : value);
   const dailyTarget = buildFigure('dailyTarget', plan.dailyTarget, formatEstimate);
   const average = buildFigure('average', plan.averageDailyValue, formatEstimate);
   const length = buildFigure('days', plan.totalDays, format.number);
@@ -41,7 +43,7 @@ const PlanFigures = ({ plan }) => {
     <KeyFigures
       figures={[
         isPlanRunning(plan)
-          ? buildFigure('required', plan.requiredDailyValue, formatValue)
+          ? buildFigure('required', plan.requiredDailyValue, formatRequirement)
           : dailyTarget,
         average,
         buildFigure('forecast', plan.forecastPercent, format.percent),

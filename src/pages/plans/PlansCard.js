@@ -21,7 +21,7 @@ export const PlansCard = ({ scope, name, canCreate = false }) => {
       maxRowCount={3}
       renderItem={plan => <PlanCard isRow plan={plan} />}
       emptyMessage={t(scope.chainId ? 'plans.noneForChain' : 'plans.noneForStore')}
-      onSeeAll={() => navigation.push(ROUTES.SCOPED_PLANS, { scope, name })}
+      onSeeAll={() => navigation.navigate(ROUTES.SCOPED_PLANS, { scope, name })}
     >
       {canCreate && (
         <Button

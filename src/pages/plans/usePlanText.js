@@ -10,12 +10,16 @@ export const usePlanText = () => {
   const format = useFormat();
   const today = useToday();
 
-  const describePeriod = plan => format.period(plan.startDate, plan.endDate);
+  // No-break spaces make a wrapping line keep the period whole.
+  const describePeriod = plan =>
+    format.period(plan.startDate, plan.endDate).replaceAll(' ', '\u00a0');
 
   return {
-    /** "North Line · All stores · 1–31 March" */
+    describePeriod,
+
+    /** "1–31 March · North Line · All stores" */
     describeScope: plan =>
-      format.details(plan.chainName, plan.storeName ?? t('plans.allStores'), describePeriod(plan)),
+      format.details(describePeriod(plan), plan.chainName, plan.storeName ?? t('plans.allStores')),
 
     /** "13 days left", "Starts in 3 days", "Open until 9 Apr" or "Closed"; nothing for a draft. */
     describeTiming: plan => {

@@ -27,7 +27,7 @@ export const EntriesCard = ({ planId, store, hasFailedEntries = true }) => {
       items={items.filter(({ write }) => hasFailedEntries || write?.status !== 'failed')}
       renderItem={entry => <EntryRow entry={entry} titleField={getTitleField({ planId, store })} />}
       emptyMessage={t('sales.entries.none')}
-      onSeeAll={() => navigation.push(ROUTES.ENTRIES, { planId, store })}
+      onSeeAll={() => navigation.navigate(ROUTES.ENTRIES, { planId, store })}
     />
   );
 };

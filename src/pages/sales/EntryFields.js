@@ -57,10 +57,16 @@ export const EntryValueField = ({ plan, autoFocus }) => {
   const queuedEntries = useQueuedEntries({ ...filter, startDate: date, endDate: date });
 
   const getHint = () => {
+    const pendingEntries = filterByWriteStatus(queuedEntries, 'pending');
+    if (!totals.data && pendingEntries.length > 0) {
+      return t('sales.form.addsToPending', {
+        amount: format.amount(sumValues(pendingEntries), plan),
+      });
+    }
     if (!totals.data) return totals.error && t('sales.form.addsToUnknown');
     const existingItems = [
       ...totals.data.items.filter(total => total.date === date),
-      ...filterByWriteStatus(queuedEntries, 'pending'),
+      ...pendingEntries,
     ];
     return (
       existingItems.length > 0 &&

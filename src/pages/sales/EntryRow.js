@@ -48,7 +48,7 @@ export const EntryRow = ({ entry, titleField = 'store' }) => {
       </Text>
     </View>
   );
-  const openEntry = () => navigation.push(ROUTES.ENTRY, { entry });
+  const openEntry = () => navigation.navigate(ROUTES.ENTRY, { entry });
 
   return (
     <>

@@ -55,7 +55,7 @@ export const PlanStorePage = withPlan(({ plan, navigation, route }) => {
     <IconButton
       icon="store-outline"
       label={t('sales.stores.details')}
-      onPress={() => navigation.push(ROUTES.STORE, { storeId: store.id })}
+      onPress={() => navigation.navigate(ROUTES.STORE, { storeId: store.id })}
     />
   );
   const footer = getPlanStatus(plan, today) === 'active' && (

@@ -35,8 +35,8 @@ export const SalesChartCard = ({ plan, store }) => {
   const forecast = useMemo(() => getForecast(plan), [plan]);
   const hasFigures = series.buckets.some(({ value }) => value !== null);
 
-  const openEntries = ({ startDate, endDate }) =>
-    navigation.push(ROUTES.ENTRIES, { planId: plan.id, store, period: { startDate, endDate } });
+  const openEntries = period =>
+    navigation.navigate(ROUTES.ENTRIES, { planId: plan.id, store, period });
 
   return (
     <Card isFlush>
@@ -67,7 +67,7 @@ export const SalesChartCard = ({ plan, store }) => {
             measure={plan}
             target={store ? undefined : plan.target}
             forecast={store ? undefined : forecast}
-            onOpenBucket={openEntries}
+            onOpenPeriod={openEntries}
           />
         </View>
       )}

@@ -26,7 +26,8 @@ export const StoreTotalsCard = ({ plan }) => {
   // The unsorted list keeps the counts on screen while another order loads.
   const counts = usePagedList(salesApi.endpoints.listStoreTotals, { planId: plan.id }).data;
   const { storeCount, noRecentFiguresCount: count } = counts ?? {};
-  const openTable = params => navigation.push(ROUTES.PLAN_STORES, { planId: plan.id, ...params });
+  const openTable = params =>
+    navigation.navigate(ROUTES.PLAN_STORES, { planId: plan.id, ...params });
 
   return (
     <Card isFlush>

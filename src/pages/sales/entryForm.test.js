@@ -202,4 +202,13 @@ describe('queue', () => {
 
     expect(await screen.findByText('45.0%')).toBeOnTheScreen();
   });
+
+  test('Discard removes a refused entry', async () => {
+    await refuseFirstOfTwoEntries();
+
+    await pressText('Discard');
+    await pressText('Discard');
+
+    await waitFor(() => expect(screen.queryByText('1 entry not sent')).toBeNull());
+  });
 });

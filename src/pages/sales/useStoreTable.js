@@ -9,15 +9,23 @@ import { ROUTES } from '../../navigation/routes';
 import { TableRow } from '../../widgets/table/TableRow';
 
 const SERVER_SORT = { sortBy: 'actual', sortOrder: 'desc' };
+// Longer amounts do not fit a narrow phone. A store's own page has the exact figure.
+const MAX_AMOUNT_LENGTH = 13;
 const DIGIT_WIDTH = 9.5;
-const MIN_AMOUNT_WIDTH = 76;
+const MIN_AMOUNT_WIDTHS = { units: 64, revenue: 80 };
 
 const useColumns = (plan, rows) => {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
 
-  const formatActual = ({ actual }) => (actual === null ? null : format.value(actual, plan));
+  const isCompact = rows.some(
+    ({ actual }) => format.value(actual ?? 0, plan).length > MAX_AMOUNT_LENGTH
+  );
+  const formatActual = ({ actual }) => {
+    if (actual === null) return null;
+    return isCompact ? format.compact(actual) : format.value(actual, plan);
+  };
   const formatLastEntry = ({ lastEntryDate }) => {
     if (!lastEntryDate) return t('sales.stores.never');
     return lastEntryDate === today ? t('common.today') : format.date(lastEntryDate, 'short', false);
@@ -35,14 +43,14 @@ const useColumns = (plan, rows) => {
     },
     {
       key: 'actual',
-      label: t(`plans.metrics.${plan.metric}`),
-      width: Math.max(MIN_AMOUNT_WIDTH, maxAmountLength * DIGIT_WIDTH),
+      label: t(`sales.stores.amount.${plan.metric}`),
+      width: Math.max(MIN_AMOUNT_WIDTHS[plan.metric], maxAmountLength * DIGIT_WIDTH),
       getCell: row => ({ text: formatActual(row), isStrong: true }),
     },
     {
       key: 'sharePercent',
       label: t('sales.stores.share'),
-      width: 58,
+      width: 56,
       getCell: ({ sharePercent }) => ({
         text: sharePercent === null ? null : format.percent(sharePercent),
       }),
@@ -50,7 +58,7 @@ const useColumns = (plan, rows) => {
     {
       key: 'lastEntryDate',
       label: t('sales.stores.lastEntry'),
-      width: 74,
+      width: 80,
       getCell: row => ({
         text: formatLastEntry(row),
         warning: row.hasNoRecentFigures ? t('sales.stores.flagged') : undefined,
@@ -74,7 +82,7 @@ export const useStoreTable = (plan, { search, hasNoRecentFigures } = {}) => {
   const columns = useColumns(plan, list.items);
 
   const openStore = ({ storeId, storeName }) =>
-    navigation.push(ROUTES.PLAN_STORE, {
+    navigation.navigate(ROUTES.PLAN_STORE, {
       planId: plan.id,
       store: { id: storeId, name: storeName },
     });

@@ -1,13 +1,11 @@
-import { curveStepAfter, line } from 'd3-shape';
 import { memo } from 'react';
-import { Line, Path, Rect } from 'react-native-svg';
+import { Line, Rect } from 'react-native-svg';
 
 import { colors } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
 import { ChartAxes, ChartLabel } from './ChartAxes';
 import { clampLabelCenter, getBucketCenter } from './layout';
 import { LINE_STYLES } from './lineStyles';
-import { countBucketDays } from './series';
 
 const MAX_BAR_WIDTH = 44;
 const BAR_WIDTH_RATIO = 0.72;
@@ -54,24 +52,18 @@ const Bar = ({ bucket, layout: { x, y, width: chartWidth }, fill }) => {
   );
 };
 
-/** The line steps, because months and cut weeks differ in length. */
-const buildTargetPath = ({ buckets, dayCount }, { x, y }, dailyTarget) => {
-  const getY = bucket => y(dailyTarget * countBucketDays(bucket));
-  return line().curve(curveStepAfter)([
-    ...buckets.map(bucket => [x(bucket.startOffset), getY(bucket)]),
-    [x(dayCount), getY(buckets.at(-1))],
-  ]);
+const TargetLine = ({ value, layout: { x, y } }) => {
+  const [left, right] = x.range();
+  return <Line x1={left} x2={right} y1={y(value)} y2={y(value)} {...LINE_STYLES.target} />;
 };
 
-export const BarPlot = memo(({ series, layout, dailyTarget }) => (
+export const BarPlot = memo(({ series, layout, barTarget }) => (
   <>
     <ChartAxes series={series} layout={layout} />
     {series.buckets.map(bucket => (
       <Bar key={bucket.startDate} bucket={bucket} layout={layout} fill={colors.chartSeries} />
     ))}
-    {dailyTarget > 0 && (
-      <Path d={buildTargetPath(series, layout, dailyTarget)} {...LINE_STYLES.target} />
-    )}
+    {barTarget > 0 && <TargetLine value={barTarget} layout={layout} />}
   </>
 ));
 

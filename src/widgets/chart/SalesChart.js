@@ -11,7 +11,7 @@ import { ChartLegend } from './ChartLegend';
 import { ChartSurface } from './ChartSurface';
 import { buildLayout, CHART_HEIGHT } from './layout';
 import { RunningTotalPlot, RunningTotalSelection } from './RunningTotalPlot';
-import { findBucketIndex, getBarAxisMax } from './series';
+import { findBucketIndex, getBarAxisMax, getBarTarget } from './series';
 import { useChartText } from './useChartText';
 
 const Readout = ({ label, value, onOpen }) => {
@@ -45,18 +45,18 @@ const Readout = ({ label, value, onOpen }) => {
  * @param {number} [props.target] For the whole period.
  * @param {{offset: number, value: number}} [props.forecast] Its start, and the total it reaches.
  */
-export const SalesChart = ({ series, isRunningTotal, measure, target, forecast, onOpenBucket }) => {
+export const SalesChart = ({ series, isRunningTotal, measure, target, forecast, onOpenPeriod }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const text = useChartText(series, measure);
   const [width, setWidth] = useState(0);
   const [selectedIndex, setSelectedIndex] = useState(null);
   const { buckets, dayCount, points } = series;
-  const dailyTarget = target && target / dayCount;
+  const barTarget = target && getBarTarget(series, target);
 
   const maxValue = isRunningTotal
     ? Math.max(points.at(-1).total, target ?? 0, forecast?.value ?? 0)
-    : getBarAxisMax(buckets, dailyTarget);
+    : getBarAxisMax(buckets, barTarget);
   const layout = useMemo(
     () => buildLayout({ width, dayCount, maxValue, formatTick: format.compact }),
     [width, dayCount, maxValue, format]
@@ -68,14 +68,19 @@ export const SalesChart = ({ series, isRunningTotal, measure, target, forecast, 
   const isForecastShown = isRunningTotal && selectedIndex === null && Boolean(forecast);
   const describeBucket = isRunningTotal ? text.describeRunningTotal : text.describeBar;
   const readout = isForecastShown ? text.describeForecast(forecast) : describeBucket(bucket);
-  const canOpenBucket = !isForecastShown && bucket.value !== null;
+  const canOpenPeriod = !isForecastShown && bucket.value !== null;
+  const openPeriod = () =>
+    onOpenPeriod({
+      startDate: (isRunningTotal ? buckets[0] : bucket).startDate,
+      endDate: bucket.endDate,
+    });
 
   const legendItems = isRunningTotal
     ? [
         target && { line: 'target', label: t('sales.chart.target') },
         forecast && { line: 'forecast', label: t('sales.chart.forecast') },
       ]
-    : [target && { line: 'target', label: text.describeBarTarget(dailyTarget) }];
+    : [target && { line: 'target', label: text.describeBarTarget(barTarget) }];
 
   const plot = isRunningTotal ? (
     <>
@@ -86,14 +91,14 @@ export const SalesChart = ({ series, isRunningTotal, measure, target, forecast, 
     </>
   ) : (
     <>
-      <BarPlot series={series} layout={layout} dailyTarget={dailyTarget} />
+      <BarPlot series={series} layout={layout} barTarget={barTarget} />
       <BarSelection bucket={bucket} layout={layout} />
     </>
   );
 
   return (
     <View style={styles.chart}>
-      <Readout {...readout} onOpen={canOpenBucket && (() => onOpenBucket(bucket))} />
+      <Readout {...readout} onOpen={canOpenPeriod && openPeriod} />
       <View
         testID="chart-frame"
         onLayout={event => setWidth(event.nativeEvent.layout.width)}

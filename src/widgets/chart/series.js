@@ -3,6 +3,7 @@
 import { sumValues } from '../../utilities/amounts';
 import { addDays, countDaysBetween, getPeriod } from '../../utilities/dates';
 
+const DAYS_PER_UNIT = { day: 1, isoWeek: 7, month: 365.25 / 12 };
 const MAX_DAILY_DAY_COUNT = 92;
 const MAX_WEEKLY_DAY_COUNT = 371;
 // With fewer bars there is no usual level for one to stand out from.
@@ -72,16 +73,18 @@ export const buildSeries = (dailyTotals, { startDate, endDate }) => {
   return { unit, buckets, dayCount, points };
 };
 
-export const countBucketDays = ({ startOffset, endOffset }) => endOffset - startOffset;
+/** Returns the share of the period's `target` for one whole day, week or average month. */
+export const getBarTarget = ({ unit, dayCount }, target) =>
+  (target * DAYS_PER_UNIT[unit]) / dayCount;
 
 /** Returns the top of the bars' axis. One outlier runs past it, so that the rest stay readable. */
-export const getBarAxisMax = (buckets, dailyTarget = 0) => {
+export const getBarAxisMax = (buckets, barTarget = 0) => {
   const values = buckets
     .map(({ value }) => value)
     .filter(value => value > 0)
     .sort((first, second) => second - first);
   const [highest = 0, secondHighest = 0] = values;
-  const usualMax = Math.max(secondHighest, dailyTarget * Math.max(...buckets.map(countBucketDays)));
+  const usualMax = Math.max(secondHighest, barTarget);
   const hasOutlier = values.length >= MIN_OUTLIER_BAR_COUNT && highest > usualMax * OUTLIER_RATIO;
   return hasOutlier ? usualMax * OUTLIER_HEADROOM : Math.max(highest, usualMax);
 };

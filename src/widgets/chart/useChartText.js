@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { roundEstimate } from '../../utilities/plans';
 
-const DAYS_PER_UNIT = { day: 1, isoWeek: 7 };
-
 /** Returns the functions that put `series` into words. A readout is `{label, value}`. */
 export const useChartText = (series, measure) => {
   const { t } = useTranslation();
@@ -30,12 +28,8 @@ export const useChartText = (series, measure) => {
       value: formatEstimate(value),
     }),
 
-    describeBarTarget: dailyTarget =>
-      unit === 'month'
-        ? t('sales.chart.barTarget.month')
-        : t(`sales.chart.barTarget.${unit}`, {
-            amount: formatEstimate(dailyTarget * DAYS_PER_UNIT[unit]),
-          }),
+    describeBarTarget: value =>
+      t(`sales.chart.barTarget.${unit}`, { amount: formatEstimate(value) }),
 
     describeSeries: () => {
       const highestValue = Math.max(...buckets.map(({ value }) => value ?? 0));

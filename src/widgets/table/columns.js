@@ -20,7 +20,7 @@ import { spacing } from '../../globalStyles';
 
 // The margins of the page and the row.
 export const HORIZONTAL_INSET = 2 * (spacing.gutter + spacing.lg);
-const MIN_FIRST_COLUMN_WIDTH = 96;
+const MIN_FIRST_COLUMN_WIDTH = 88;
 export const MAX_WIDTH_SCALE = 1.3;
 
 /**
@@ -45,7 +45,7 @@ export const useCellStyles = columns => {
 
 const styles = StyleSheet.create({
   fullWidth: { alignItems: 'flex-start', width: '100%' },
-  flexible: { alignItems: 'flex-start', flex: 1 },
+  flexible: { alignItems: 'flex-start', flex: 1, paddingRight: spacing.xs },
   // With no basis it would fit, zero wide, at the end of the first column's line.
   lineStart: { alignItems: 'flex-start', flexBasis: 1, flexGrow: 1 },
   fixed: { alignItems: 'flex-end', paddingLeft: spacing.xs },
