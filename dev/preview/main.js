@@ -1,8 +1,12 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '../../src/App';
 import { createBrowserPlatform } from '../platform';
 import { renderAccountButtons, signInAs } from './demoSignIn';
+
+// On by default on a phone. Without it, an inactive tab stays reachable by keyboard.
+enableScreens();
 
 const appProps = { platform: createBrowserPlatform(), apiUrl: `${window.location.origin}/api` };
 
