@@ -54,6 +54,8 @@ every_operation = pytest.mark.parametrize("operation_id", DEFINITIONS)
 
 def check_response(operation_id, response):
     assert response.status_code < 500, response.text
+    # Schemathesis needs the request's body, and a multipart body is a stream until it is read.
+    response.request.read()
     SCHEMA.find_operation_by_id(operation_id).validate_response(response)
 
 

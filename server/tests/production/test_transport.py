@@ -25,11 +25,12 @@ def get_response(server, path, **options):
 
 
 @pytest.mark.parametrize("path", ["/health", "/me", "/missing"])
-def test_response_has_hsts_and_is_not_cacheable(server, path):
+def test_response_has_the_security_headers(server, path):
     headers = get_response(server, path).headers
 
     assert headers["Strict-Transport-Security"].startswith("max-age=31536000")
     assert headers["Cache-Control"] == "no-store"
+    assert headers["X-Content-Type-Options"] == "nosniff"
 
 
 @pytest.mark.parametrize("path", ["/dev/sign-in-code?email=ana@example.com", "/docs", "/redoc"])
