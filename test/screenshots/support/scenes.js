@@ -4,6 +4,7 @@ import { expect, test } from '@playwright/test';
 import { i18n } from '../../../src/localization/i18n';
 import { openApp } from '../../e2e/support/app';
 import { enlargeResponses, STATE_HANDLERS } from './responses';
+import { scaleText, TEXT_SCALE } from './textScale';
 
 const SETTLE_DELAY_MS = 500;
 const MAX_PAGE_HEIGHT = 2400;
@@ -32,6 +33,7 @@ const checkAccessibility = async page => {
 
 const createContext = async ({ page, request, locale }, name, role) => {
   const language = locale.slice(0, 2);
+  const directoryName = TEXT_SCALE > 1 ? `${language}-large` : language;
   if (language === 'es') await enlargeResponses(page);
 
   /** Saves the screen. `isWhole` lengthens the viewport to show what scrolls. */
@@ -39,6 +41,7 @@ const createContext = async ({ page, request, locale }, name, role) => {
     if (!isLoading)
       await expect(page.getByRole('progressbar', { name: /Loading|Cargando/ })).toHaveCount(0);
     await page.waitForTimeout(SETTLE_DELAY_MS);
+    if (TEXT_SCALE > 1) await scaleText(page);
     const viewport = page.viewportSize();
     if (isWhole) {
       const height = Math.min(viewport.height + (await measureOverflow(page)), MAX_PAGE_HEIGHT);
@@ -46,7 +49,7 @@ const createContext = async ({ page, request, locale }, name, role) => {
       await page.waitForTimeout(SETTLE_DELAY_MS);
     }
     const fileName = [name, role, state].filter(Boolean).join('--');
-    await page.screenshot({ path: `screenshots/${language}/${fileName}.png` });
+    await page.screenshot({ path: `screenshots/${directoryName}/${fileName}.png` });
     if (language === 'en') await checkAccessibility(page);
     await page.setViewportSize(viewport);
   };

@@ -1,0 +1,31 @@
+// Imitates a phone's text size setting, which the browser lacks: TEXT_SCALE=2 is 200%.
+
+export const TEXT_SCALE = Number(process.env.TEXT_SCALE ?? 1);
+
+// The limits of `widgets/Text`, as [smallest font size, largest scale].
+const SCALE_LIMITS = [
+  [44, 1.2],
+  [26, 1.3],
+  [20, 1.5],
+  [12, 2],
+  [0, 1.3],
+];
+
+export const scaleText = page =>
+  page.evaluate(
+    ([textScale, scaleLimits]) => {
+      // Tab labels, avatars, icons and chart labels keep their size on a phone.
+      const selector = ':is([dir=auto], input, textarea):not([data-scaled], [role=tab] *, svg *)';
+      [...document.querySelectorAll(selector)]
+        .filter(element => !element.closest('[aria-hidden=true]'))
+        .forEach(element => {
+          const { fontSize, lineHeight } = getComputedStyle(element);
+          const size = parseFloat(fontSize);
+          const scale = Math.min(textScale, scaleLimits.find(([minimum]) => size >= minimum)[1]);
+          element.setAttribute('data-scaled', '');
+          element.style.setProperty('font-size', `${size * scale}px`);
+          element.style.setProperty('line-height', `${parseFloat(lineHeight) * scale}px`);
+        });
+    },
+    [TEXT_SCALE, SCALE_LIMITS]
+  );
