@@ -14,8 +14,10 @@ const COMPACT_DIGIT_COUNT = 3;
 
 const formatAmount = (amount, row, format) => {
   if (amount === null) return null;
-  if (amount >= MIN_COMPACT_AMOUNT)
-    return format.compact(Number(amount.toPrecision(COMPACT_DIGIT_COUNT)));
+  if (amount >= MIN_COMPACT_AMOUNT) {
+    // A plain space lets a long suffix wrap under its number.
+    return format.compact(Number(amount.toPrecision(COMPACT_DIGIT_COUNT))).replace(/\s/, ' ');
+  }
   return format.value(amount >= MIN_ROUNDED_AMOUNT ? Math.round(amount) : amount, row);
 };
 

@@ -15,10 +15,18 @@ const getTextProps = ({ text, isStrong, warning }) => {
   return { variant: 'caption', color: 'secondaryText' };
 };
 
+// A figure may wrap between words, but shrinks instead of breaking inside a number.
+const countLines = ({ text }) => (text?.includes(' ') ? 2 : 1);
+
 const Figure = ({ cell }) => (
   <View style={styles.figure}>
     {Boolean(cell.warning) && <Icon name="alert" size={13} color={colors.warning} />}
-    <Text {...getTextProps(cell)} adjustsFontSizeToFit numberOfLines={1} style={styles.figureText}>
+    <Text
+      {...getTextProps(cell)}
+      adjustsFontSizeToFit
+      numberOfLines={countLines(cell)}
+      style={styles.figureText}
+    >
       {cell.text ?? MISSING_TEXT}
     </Text>
   </View>
@@ -77,5 +85,5 @@ const styles = StyleSheet.create({
   },
   stripe: { backgroundColor: colors.tableStripe },
   figure: { alignItems: 'center', flexDirection: 'row', gap: 2, maxWidth: '100%' },
-  figureText: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  figureText: { flexShrink: 1, fontVariant: ['tabular-nums'], textAlign: 'right' },
 });
