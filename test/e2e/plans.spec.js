@@ -124,6 +124,32 @@ test('acceptance 4: 2 April is refused in a plan for 1–31 March', async ({ pag
   })
 );
 
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a vertical swipe over the chart scrolls the page', async ({ page, request }) => {
+    const workspace = await createWorkspace(request);
+    const plan = await createActivePlan(workspace);
+    const entry = { storeId: workspace.store.id, date: plan.startDate, value: 300 };
+    await workspace.manager.post(`/plans/${plan.id}/entries`, entry);
+    await openPlan(page, workspace);
+    const chart = page.getByRole('slider');
+    await chart.hover();
+    const { x, y } = await chart.boundingBox();
+
+    const devTools = await page.context().newCDPSession(page);
+    const sendTouch = (type, touchPoints) =>
+      devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await sendTouch('touchStart', [{ x: x + 200, y: y + 120 }]);
+    for (const offset of [100, 70, 40, 10])
+      await sendTouch('touchMove', [{ x: x + 200, y: y + offset }]);
+    await sendTouch('touchEnd', []);
+
+    await expect.poll(async () => (await chart.boundingBox()).y).toBeLessThan(y);
+    await expect(chart).toHaveAttribute('aria-valuenow', '1');
+  });
+});
+
 test('a day dragged to on the chart leads to its entry, which is corrected', async ({
   page,
   request,

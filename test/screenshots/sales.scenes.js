@@ -163,7 +163,7 @@ defineScene('entry-refused', [], async context => {
   await createActivePlan(workspace);
   await page.route(/entries$/, route =>
     route.request().method() === 'POST'
-      ? route.fulfill({ status: 409, json: { code: 'plan_closed', message: '', params: {} } })
+      ? route.fulfill({ status: 409, json: { code: 'plan_closed', message: 'Closed', params: {} } })
       : route.fallback()
   );
   await openApp(page, workspace.manager.email);

@@ -55,7 +55,11 @@ export const SalesChartCard = ({ plan, store }) => {
           </View>
         )}
       </SectionHeader>
-      {!dailyTotals && <LoadState isCompact resource={resource} skeleton="chart" />}
+      {!dailyTotals && (
+        <View style={(!resource.error || resource.isFetching) && styles.chart}>
+          <LoadState isCompact resource={resource} skeleton="chart" />
+        </View>
+      )}
       {dailyTotals && !hasFigures && <CardNote>{t('sales.chart.empty')}</CardNote>}
       {hasFigures && (
         <View style={styles.chart}>
