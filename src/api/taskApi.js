@@ -27,7 +27,11 @@ export const taskApi = api.injectEndpoints({
     updateTask: build.mutation({
       /** @param {{id: string} & Schemas['TaskUpdate']} changes */
       query: ({ id, ...body }) => ({ method: 'PATCH', url: '/tasks/{id}', path: { id }, body }),
-      invalidatesTags: (_result, _error, { id }) => buildChangeTags('task', id),
+      // The task's conversation shows its title.
+      invalidatesTags: (_result, _error, { id }) => [
+        ...buildChangeTags('task', id),
+        ...buildChangeTags('conversation', id),
+      ],
     }),
   }),
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, spacing } from '../../globalStyles';
 import { useAction } from '../../hooks/useAction';
@@ -19,9 +19,12 @@ import { RejectionBanner } from './TaskNotices';
 import { useStatusSubmit } from './useStatusSubmit';
 
 const SOURCE_ICONS = { camera: 'camera-outline', library: 'image-outline', file: 'paperclip' };
+// At normal text size three buttons fit a 320 dp screen; larger text wraps them.
+const MIN_SOURCE_WIDTH = 88;
 
 const SourceButtons = ({ disabled, onPress }) => {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.sources}>
       {Object.entries(SOURCE_ICONS).map(([source, icon]) => (
@@ -29,7 +32,7 @@ const SourceButtons = ({ disabled, onPress }) => {
           key={source}
           disabled={disabled}
           onPress={() => onPress(source)}
-          style={styles.source}
+          style={[styles.source, { flexBasis: MIN_SOURCE_WIDTH * fontScale }]}
         >
           <Icon name={icon} size={26} color={colors.primary} />
           <Text variant="captionStrong" color="primary" style={styles.sourceLabel}>
@@ -98,7 +101,7 @@ export const SubmitProofPage = ({ route }) => {
 };
 
 const styles = StyleSheet.create({
-  sources: { flexDirection: 'row', gap: spacing.sm },
-  source: { alignItems: 'center', flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
+  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  source: { alignItems: 'center', flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
   sourceLabel: { textAlign: 'center' },
 });
