@@ -3,13 +3,10 @@ import { networkTransport } from '../../src/api/transport';
 import { createVersionedStorage } from '../../src/sync/versionedStorage';
 import accounts from '../accounts.json';
 
-/** Signs in with the dev server's code, and stores the session as the app would. */
+/** Signs in through the dev server's own route, and stores the session as the app would. */
 export const signInAs = async (email, { platform, apiUrl }) => {
   const callApi = createApiClient({ apiUrl, transport: networkTransport });
-  await callApi({ method: 'POST', url: '/auth/code', body: { email } });
-  const { data: sent } = await callApi({ url: '/dev/sign-in-code', query: { email } });
-  const body = { email, code: sent.code };
-  const { data } = await callApi({ method: 'POST', url: '/auth/verify', body });
+  const { data } = await callApi({ method: 'POST', url: '/dev/session', body: { email } });
 
   await Promise.all([platform.queueStorage.clear(), platform.sessionStorage.clear()]);
   await createVersionedStorage(platform.sessionStorage).saveMany({

@@ -1,4 +1,4 @@
-"""The API with development stand-ins: no mail is sent, and anyone can read a sign-in code."""
+"""The API with development stand-ins: no mail is sent, and anyone can sign in as anyone."""
 
 from fastapi import FastAPI
 from pydantic import SecretStr
@@ -6,8 +6,14 @@ from pydantic import SecretStr
 from dev.databases import get_database_url
 from dev.stand_ins import LoggingMailer, MemoryCodeStore
 from pacewell.app import create_app
+from pacewell.auth.schemas import CodeRequest, SignInOut
+from pacewell.auth.sessions import start_session
+from pacewell.auth.sign_in import get_or_create_user
 from pacewell.config import Settings
+from pacewell.database import DatabaseSession
 from pacewell.errors import NotFoundError
+from pacewell.members.membership import find_membership
+from pacewell.members.profile_service import build_profile
 
 
 def build_dev_settings(database_url: str) -> Settings:
@@ -21,7 +27,8 @@ def build_dev_settings(database_url: str) -> Settings:
 
 def create_dev_app() -> FastAPI:
     mailer = LoggingMailer()
-    app = create_app(build_dev_settings(get_database_url()), mailer, MemoryCodeStore())
+    settings = build_dev_settings(get_database_url())
+    app = create_app(settings, mailer, MemoryCodeStore())
 
     @app.get("/dev/sign-in-code", include_in_schema=False)
     def get_sign_in_code(email: str) -> dict[str, str]:
@@ -29,5 +36,13 @@ def create_dev_app() -> FastAPI:
         if code is None:
             raise NotFoundError("code")
         return {"code": code}
+
+    @app.post("/dev/session", include_in_schema=False)
+    def create_session(session: DatabaseSession, body: CodeRequest) -> SignInOut:
+        """Sign in without a code: an address has only one, for which parallel tests would race."""
+        user = get_or_create_user(session, body.email, body.language)
+        profile = build_profile(session, user, find_membership(session, user))
+        token = start_session(session, settings, user)
+        return SignInOut(token=token, membership=profile.membership, profile=profile)
 
     return app

@@ -33,7 +33,9 @@ def test_response_has_the_security_headers(server, path):
     assert headers["X-Content-Type-Options"] == "nosniff"
 
 
-@pytest.mark.parametrize("path", ["/dev/sign-in-code?email=ana@example.com", "/docs", "/redoc"])
+@pytest.mark.parametrize(
+    "path", ["/dev/sign-in-code?email=ana@example.com", "/dev/session", "/docs", "/redoc"]
+)
 def test_development_route_is_absent(server, path):
     assert get_response(server, path).json()["message"] == "Not Found."
 
