@@ -1,20 +1,17 @@
 """Accounts for every row of a file."""
 
 import heapq
-import re
 from collections import Counter
 from dataclasses import dataclass, field
 from typing import Literal
 
 from pacewell.imports.schemas import RowErrorOut, RowsOut
-from pacewell.imports.spreadsheet.cells import Cell, build_match_key
 from pacewell.imports.spreadsheet.table import Record, Table
 
 IgnoreReason = Literal["empty", "title", "total", "other_product", "repeated"]
 
 MAX_LISTED_ERROR_COUNT = 200
 _MAX_QUOTED_LENGTH = 60
-_TOTAL_LABEL = re.compile(r"(grand? |sub-? ?)?(total|totals|totales|sum|suma)( general| total)?:?")
 
 _MESSAGES = {
     "extra_cells": "This row has more cells than the header. A value may need quotation marks.",
@@ -28,6 +25,9 @@ _MESSAGES = {
     "date_outside_plan": "{date} is outside this plan, which runs from {startDate} to {endDate}.",
     "missing_value": "The figure is blank. Enter 0 if nothing was sold.",
     "invalid_value": "{text} isn't a number.",
+    "other_currency": "{text} isn't an amount in {currency}, the plan's currency.",
+    "money_for_units": "{text} is money, but this plan counts units.",
+    "unsigned_return": "This row is a return. Give its figure a minus sign.",
     "value_too_large": "The figure for this store and day is too large.",
     "negative_sum": "Returns exceed sales for this store and day.",
     "missing_name": "The store's name is blank.",
@@ -74,15 +74,6 @@ def start_report(table: Table, records: list[Record]) -> RowReport:
 def build_cell_error(code: str, text: str, **params: object) -> RowIssue:
     """Return an error that quotes the start of a cell's `text`."""
     return RowIssue(code, {"text": text[:_MAX_QUOTED_LENGTH], **params})
-
-
-def is_total_label(cell: Cell) -> bool:
-    return _TOTAL_LABEL.fullmatch(build_match_key(cell)) is not None
-
-
-def contains_total_label(cell: Cell) -> bool:
-    """Also accept a subtotal's label, such as "Leeds total"."""
-    return any(map(_TOTAL_LABEL.fullmatch, build_match_key(cell).split()))
 
 
 def _build_error_schema(row: int, error: RowIssue) -> RowErrorOut:

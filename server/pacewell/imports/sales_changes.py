@@ -78,15 +78,10 @@ def compute_fingerprint(sales_file: SalesFile) -> str:
 
 
 def compare_figures(session: Session, plan: Plan, figures: Figures, fingerprint: str) -> Comparison:
-    same_sales = select(SalesImport.id).filter_by(plan_id=plan.id, fingerprint=fingerprint)
     # No join with the file's keys: just after a large upload the planner's statistics are stale,
     # and it picks a quadratic nested loop.
     entries = select(
-        SalesEntry.id,
-        SalesEntry.store_id,
-        SalesEntry.date,
-        SalesEntry.value,
-        SalesEntry.import_id.in_(session.scalars(same_sales).all()),
+        SalesEntry.id, SalesEntry.store_id, SalesEntry.date, SalesEntry.value, SalesEntry.import_id
     ).where(
         SalesEntry.plan_id == plan.id,
         SalesEntry.store_id == any_(literal(list({key[0] for key in figures}), ARRAY(Uuid))),
@@ -94,15 +89,31 @@ def compare_figures(session: Session, plan: Plan, figures: Figures, fingerprint:
         ~SalesEntry.is_voided,
     )
     overlaps: dict[StoreDay, Overlap] = defaultdict(Overlap)
+    equal_overlaps: dict[UUID, list[Overlap]] = defaultdict(list)
     rows = session.execute(entries, execution_options={"yield_per": _FETCH_ROW_COUNT})
-    for entry_id, store_id, day, value, has_same_source in rows:
+    for entry_id, store_id, day, value, import_id in rows:
         figure = figures.get((store_id, day))
         if figure is not None:
             overlap = overlaps[store_id, day]
             overlap.entry_ids.append(entry_id)
             overlap.value_sum += value
-            overlap.is_duplicate |= bool(has_same_source) and value == figure
+            if import_id and value == figure:
+                equal_overlaps[import_id].append(overlap)
+    _mark_duplicates(session, equal_overlaps, fingerprint)
     return Comparison(figures, overlaps, fingerprint)
+
+
+def _mark_duplicates(
+    session: Session, equal_overlaps: dict[UUID, list[Overlap]], fingerprint: str
+) -> None:
+    """`equal_overlaps` has, by earlier upload, the overlaps where its entry equals the figure."""
+    for upload in session.scalars(select(SalesImport).where(SalesImport.id.in_(equal_overlaps))):
+        overlaps = equal_overlaps[upload.id]
+        # Fixing an upload's skipped rows changes the fingerprint, but none of its figures.
+        is_fixed_copy = upload.skipped_row_count > 0 and len(overlaps) == upload.entry_count
+        if upload.fingerprint == fingerprint or is_fixed_copy:
+            for overlap in overlaps:
+                overlap.is_duplicate = True
 
 
 def summarise_comparison(plan: Plan, comparison: Comparison) -> SalesSummary:

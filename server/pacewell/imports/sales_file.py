@@ -4,7 +4,7 @@ from collections import Counter
 from dataclasses import dataclass, field
 from functools import cache
 
-from pacewell.imports.row_report import RowReport, is_total_label, start_report
+from pacewell.imports.row_report import RowReport, start_report
 from pacewell.imports.sales_rows import Figures, PlanRules, SalesRowReader
 from pacewell.imports.sales_schemas import (
     DateExample,
@@ -14,10 +14,13 @@ from pacewell.imports.sales_schemas import (
     SalesUploadForm,
 )
 from pacewell.imports.schemas import FileOut, Question, RowsOut
-from pacewell.imports.spreadsheet.cells import format_cell
+from pacewell.imports.spreadsheet.cells import build_match_key, format_cell
+from pacewell.imports.spreadsheet.currencies import header_contradicts_currency
 from pacewell.imports.spreadsheet.dates import detect_date_order, parse_date
+from pacewell.imports.spreadsheet.file_errors import build_unreadable_error
 from pacewell.imports.spreadsheet.headers import REVENUE_RULES, UNITS_RULES
 from pacewell.imports.spreadsheet.numbers import detect_decimal_separator, parse_number
+from pacewell.imports.spreadsheet.row_labels import is_total_label
 from pacewell.imports.spreadsheet.table import Record
 from pacewell.imports.store_index import StoreIndex
 from pacewell.imports.uploaded_file import Preset, UploadedFile, open_upload
@@ -47,11 +50,13 @@ def read_sales_file(
     }
     rules = UNITS_RULES if plan.metric == Metric.UNITS else REVENUE_RULES
     upload = open_upload(form, choices, preset, rules)
-    reading = _choose_columns(upload, stores)
+    reading = _choose_columns(upload, form, plan, stores)
     required_columns = [reading.store_column, reading.date_column, reading.value_column]
     if upload.is_sheet_ambiguous:
         return SalesFile(upload.description, reading, [Question.SHEET])
-    if not all(required_columns):
+    if not reading.date_column and upload.table.has_dates_as_headers():
+        raise build_unreadable_error("file_dates_in_columns")
+    if not all(required_columns) or (form.included_products and not reading.product_column):
         return SalesFile(upload.description, reading, [Question.COLUMNS])
 
     records = list(upload.table.read_records([*required_columns, reading.product_column]))
@@ -68,15 +73,22 @@ def read_sales_file(
     return SalesFile(upload.description, reading, [], report.build_schema(), figures)
 
 
-def _choose_columns(upload: UploadedFile, stores: StoreIndex) -> SalesReading:
+def _choose_columns(
+    upload: UploadedFile, form: SalesUploadForm, plan: PlanRules, stores: StoreIndex
+) -> SalesReading:
     def count_known_stores(column: str) -> int:
         return sum(len(stores.find_stores(text)) == 1 for text in upload.table.get_samples(column))
 
+    value_ranks = {
+        column: rank
+        for column, rank in upload.candidates["value"].items()
+        if form.value_column or not header_contradicts_currency(column, plan.currency)
+    }
     return SalesReading(
         # A file often has both a code and a name, and the chain's stores may lack either.
         store_column=max(upload.candidates["store"], key=count_known_stores, default=None),
         date_column=_find_sole_best(upload.candidates["date"]),
-        value_column=_find_sole_best(upload.candidates["value"]),
+        value_column=_find_sole_best(value_ranks),
         product_column=next(iter(upload.candidates["product"]), None),
     )
 
@@ -126,7 +138,8 @@ def _filter_products(
     if form.include_all_products or (form.included_products is None and len(names) == 1):
         included = set(names)
     else:
-        included = set(map(format_cell, "\n".join(form.included_products or []).splitlines()))
+        keys = set(map(build_match_key, "\n".join(form.included_products or []).splitlines()))
+        included = {name for name in names if build_match_key(name) in keys}
     reading.products = [
         ProductOut(name=name, row_count=row_counts[name], is_included=name in included)
         for name in names

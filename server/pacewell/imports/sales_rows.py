@@ -5,20 +5,16 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from functools import cache
+from operator import attrgetter
 from uuid import UUID
 
-from pacewell.imports.row_report import (
-    IgnoreReason,
-    RowIssue,
-    RowReport,
-    build_cell_error,
-    contains_total_label,
-    is_total_label,
-)
+from pacewell.imports.row_report import IgnoreReason, RowIssue, RowReport, build_cell_error
 from pacewell.imports.sales_schemas import SalesReading
 from pacewell.imports.spreadsheet.cells import Cell, format_cell
+from pacewell.imports.spreadsheet.currencies import contradicts_currency
 from pacewell.imports.spreadsheet.dates import parse_date
 from pacewell.imports.spreadsheet.numbers import parse_number
+from pacewell.imports.spreadsheet.row_labels import contains_total_label, is_total_label
 from pacewell.imports.spreadsheet.table import Record
 from pacewell.imports.store_index import StoreIndex
 from pacewell.plans.amounts import MAX_AMOUNT, get_decimal_places, round_amount
@@ -68,8 +64,6 @@ class SalesRowReader:
         self._stores = stores
         self._reading = reading
         self._report = report
-        # With one product, or all of them, a row that names none can only belong to the plan.
-        self._requires_product = not all(product.is_included for product in reading.products)
 
     def read_figures(self, records: list[Record]) -> Figures:
         """Return the valid figures, and account for each record in the report."""
@@ -77,12 +71,20 @@ class SalesRowReader:
         read_store, read_date = cache(self._read_store), cache(self._read_date)
         row_sums: dict[StoreDay, RowSum] = defaultdict(RowSum)
         incomplete_keys: set[StoreDay] = set()
+        itemised_keys: set[StoreDay] = set()
 
-        for record in records:
-            store_cell, date_cell, value_cell, _ = record.cells
+        # A row marked as a total counts only if no other row has its store and day, so these
+        # rows are read last.
+        for record in sorted(records, key=attrgetter("has_total_label")):
+            store_cell, date_cell, _, _ = record.cells
             store_id, day = read_store(store_cell), read_date(date_cell)
-            value = self._check_shape(record) or self._read_value(value_cell)
             if isinstance(store_id, UUID) and isinstance(day, date):
+                if not record.has_total_label:
+                    itemised_keys.add((store_id, day))
+                elif (store_id, day) in itemised_keys:
+                    self._report.ignored_counts["total"] += 1
+                    continue
+                value = self._check_shape(record) or self._read_value(record)
                 if isinstance(value, Decimal):
                     row_sums[store_id, day].add_row(record.number, value)
                 else:
@@ -117,7 +119,8 @@ class SalesRowReader:
     def _check_shape(self, record: Record) -> RowIssue | None:
         if record.has_extra_cells:
             return RowIssue("extra_cells")
-        if self._requires_product and not format_cell(record.cells[-1]):
+        # Among rows that name their product, one that names none may be a subtotal.
+        if self._reading.products and not format_cell(record.cells[-1]):
             return RowIssue("missing_product")
         return None
 
@@ -143,11 +146,17 @@ class SalesRowReader:
             return RowIssue("date_outside_plan", params)
         return day
 
-    def _read_value(self, cell: Cell) -> Decimal | RowIssue:
+    def _read_value(self, record: Record) -> Decimal | RowIssue:
+        _, _, cell, _ = record.cells
         value = parse_number(cell, self._reading.decimal_separator or ".")
         if value is None:
             text = format_cell(cell)
             return build_cell_error("invalid_value", text) if text else RowIssue("missing_value")
+        if isinstance(cell, str) and contradicts_currency(cell, self._plan.currency):
+            code = "other_currency" if self._plan.currency else "money_for_units"
+            return build_cell_error(code, format_cell(cell), currency=self._plan.currency)
+        if record.has_return_label and value > 0:
+            return RowIssue("unsigned_return")
         return value if abs(value) <= MAX_AMOUNT else RowIssue("value_too_large")
 
     def _find_ignore_reason(self, record: Record, *, is_last: bool) -> IgnoreReason | None:
@@ -157,7 +166,7 @@ class SalesRowReader:
         has_number = any(character.isdigit() for character in value_text)
         has_date = any(character.isdigit() for character in date_text)
 
-        if is_total_label(store_cell) or is_total_label(record.first_cell):
+        if is_total_label(store_cell) or (record.has_total_label and not (store_text and has_date)):
             return "total"
         if contains_total_label(date_cell) or (not has_date and contains_total_label(store_cell)):
             return "total"

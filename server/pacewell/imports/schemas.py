@@ -4,10 +4,10 @@ from enum import StrEnum
 from typing import Annotated, Any, Literal
 
 from fastapi import UploadFile
-from pydantic import Field
+from pydantic import BeforeValidator, Field
 
 from pacewell.imports.spreadsheet.cells import format_cell
-from pacewell.imports.spreadsheet.csv_file import CodePage
+from pacewell.imports.spreadsheet.csv_file import CodePage, resolve_code_page
 from pacewell.schemas import MAX_SHORT_TEXT_LENGTH, ApiModel
 
 # None leaves the choice to the server.
@@ -29,7 +29,9 @@ class Question(StrEnum):
 class UploadForm(ApiModel):
     file: UploadFile
     sheet_name: str | None = Field(default=None, max_length=200)
-    encoding: CodePage | None = Field(default=None, description="For CSV that is not Unicode")
+    encoding: Annotated[CodePage | None, BeforeValidator(resolve_code_page)] = Field(
+        default=None, description="For CSV that is not Unicode"
+    )
     omitted_columns: list[OptionalRole] = Field(
         default_factory=list, max_length=4, description="Roles for which no column is read"
     )

@@ -5,8 +5,9 @@ from dataclasses import dataclass, field
 from typing import NamedTuple
 from uuid import uuid4
 
-from pacewell.imports.row_report import RowIssue, RowReport, build_cell_error, is_total_label
+from pacewell.imports.row_report import RowIssue, RowReport, build_cell_error
 from pacewell.imports.spreadsheet.cells import build_match_key, format_cell
+from pacewell.imports.spreadsheet.row_labels import is_total_label
 from pacewell.imports.spreadsheet.table import Record
 from pacewell.imports.store_index import StoreDetails, StoreIndex
 from pacewell.schemas import MAX_NAME_LENGTH, MAX_SHORT_TEXT_LENGTH
@@ -37,7 +38,7 @@ def read_store_rows(
             report.ignored_counts["empty"] += 1
         elif row == header:
             report.ignored_counts["title"] += 1
-        elif is_total_label(record.first_cell):
+        elif _is_total_row(record, row):
             report.ignored_counts["total"] += 1
         elif row in row_numbers:
             report.ignored_counts["repeated"] += 1
@@ -76,6 +77,13 @@ def compare_stores(
         else:
             changes.unchanged_count += 1
     return changes
+
+
+def _is_total_row(record: Record, row: StoreRow) -> bool:
+    if is_total_label(row.name):
+        return True
+    has_label = record.has_total_label or is_total_label(row.code)
+    return has_label and not any(map(str.isalpha, row.name))
 
 
 def _check_row(record: Record, row: StoreRow) -> RowIssue | None:

@@ -13,6 +13,8 @@ from pacewell.imports.spreadsheet.table import Table, find_tables
 
 _SAMPLE_COUNT = 3
 _MAX_SAMPLE_LENGTH = 60
+# Store, date and value.
+_COMPLETE_ROLE_COUNT = 3
 
 _QUESTION_MESSAGES = {
     Question.SHEET: "Several sheets have a table. Choose the sheet to upload.",
@@ -89,7 +91,9 @@ def require_committable(
 def _is_comparable(table: Table, best_table: Table) -> bool:
     """Return whether `table` could hold data as well. A cover sheet or a summary could not."""
     role_count, _ = best_table.score
-    return table.score[0] == role_count if role_count else table.score == best_table.score
+    if role_count == 0:
+        return table.score == best_table.score
+    return table.score[0] >= min(role_count, _COMPLETE_ROLE_COUNT)
 
 
 def _find_candidates(

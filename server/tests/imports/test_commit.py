@@ -83,6 +83,16 @@ def test_added_file_is_not_added_again(manager, plan, options):
     assert fetch_plan(manager, plan)["actual"] == 680
 
 
+def test_fixed_copy_of_an_added_file_adds_only_its_skipped_rows(manager, plan):
+    upload_sales(manager, plan, FIRST_FILE)
+    content = f"{HEADER}12,2027-03-01,10\n12,2027-03-02,2O\n"
+    upload_sales(manager, plan, content, mode="add", skipInvalidRows=True)
+
+    upload_sales(manager, plan, content.replace("2O", "20"), mode="add")
+
+    assert fetch_plan(manager, plan)["actual"] == 330
+
+
 def test_another_product_with_equal_figures_is_added(manager, plan):
     upload_sales(manager, plan, "Store,Date,Product,Units\n12,2027-03-01,Zinc,5\n")
 

@@ -22,12 +22,17 @@ TWO_SHEETS = build_xlsx(
     Week9=[["Store", "Date", "Units"], ["12", "2027-03-01", 5]],
     Week10=[["Store", "Date", "Units"], ["12", "2027-03-08", 7]],
 )
+SALES_AND_STOCK_SHEETS = build_xlsx(
+    Sales=[["Store", "Date", "Units"], ["12", "2027-03-01", 5]],
+    Stock=[["Store", "Date", "Product", "Units"], ["12", "2027-03-01", "Zinc", 90]],
+)
 # A file, the answer to its question, and the plan's actual afterwards.
 CASES = [
     ("decimal_separator", f"{HEADER}12,2027-03-01,3.000\n", {"decimalSeparator": ","}, 3000),
     ("date_order", f"{HEADER}12,02/03/2027,5\n", {"dateOrder": "month_first"}, 5),
     ("products", PRODUCT_FILE, {"includedProducts": ["Colgate Total"]}, 7),
     ("products", PRODUCT_FILE, {"includedProducts": "Zinc\r\nColgate Total"}, 12),
+    ("products", PRODUCT_FILE, {"includedProducts": ["ZINC", "colgate total"]}, 12),
     ("products", PRODUCT_FILE, {"includeAllProducts": True}, 12),
     ("products", PRODUCT_FILE, {"omittedColumns": "product"}, 12),
     ("columns", GERMAN_FILE, GERMAN_COLUMNS, 5),
@@ -39,6 +44,7 @@ CASES = [
     ),
     ("columns", "Store,Date,Net qty,Gross qty\n12,2027-03-01,5,6\n", {"valueColumn": "Net qty"}, 5),
     ("sheet", TWO_SHEETS, {"sheetName": "Week10"}, 7),
+    ("sheet", SALES_AND_STOCK_SHEETS, {"sheetName": "Sales"}, 5),
 ]
 for_each_case = pytest.mark.parametrize(
     ("question", "content", "answer", "expected_actual"), CASES, ids=[case[0] for case in CASES]
@@ -82,6 +88,25 @@ def test_value_column_follows_the_plans_metric(session, manager, chain, currency
     preview = preview_sales(manager, plan, "Site,Date,Unit price,Items,Cost\n1,2027-03-01,2,3,6\n")
 
     assert preview["valueColumn"] == expected
+
+
+@pytest.mark.parametrize(("currency", "expected"), [(None, None), ("GBP", "Sales (£)")])
+def test_value_column_in_another_currency_is_not_proposed(
+    session, manager, chain, currency, expected
+):
+    plan = create_plan(session, chain, currency=currency)
+
+    preview = preview_sales(manager, plan, "Store,Date,Sales USD,Sales (£)\n1,2027-03-01,4,3\n")
+
+    assert preview["valueColumn"] == expected
+
+
+def test_included_products_require_a_product_column(manager, plan):
+    content = "Store,Date,Line,Units\n12,2027-03-01,Zinc,5\n12,2027-03-01,Iron,7\n"
+
+    preview = preview_sales(manager, plan, content, includedProducts="Zinc")
+
+    assert preview["questions"] == ["columns"]
 
 
 def test_store_column_is_the_one_that_matches_the_chains_stores(manager, plan):

@@ -28,6 +28,7 @@ VALID_FILE = f"{HEADER}12,2027-03-01,5\n"
         ("12,2027-04-02,5", "date_outside_plan"),
         ("12,2027-03-02,", "missing_value"),
         ("12,2027-03-02,five", "invalid_value"),
+        ("12,2027-03-02,£5", "money_for_units"),
         ("12,2027-03-02,-5", "negative_sum"),
         ("12,2027-03-02,1e99", "value_too_large"),
         ("12,2027-03-02,12,5", "extra_cells"),
@@ -37,6 +38,34 @@ def test_error_has_its_row_number_and_cause(manager, plan, row, expected_code):
     preview = preview_sales(manager, plan, f"{VALID_FILE}\n{row}\n")
 
     assert get_row_errors(preview) == [(4, expected_code)]
+
+
+def test_amount_in_another_currency_is_an_error(session, manager, chain, plan):
+    content = "Store,Date,Revenue\n12,2027-03-01,£5\n12,2027-03-02,$5\n"
+
+    preview = preview_sales(manager, create_plan(session, chain, currency="GBP"), content)
+
+    assert get_row_errors(preview) == [(3, "other_currency")]
+
+
+def test_return_without_a_minus_sign_is_an_error(manager, plan):
+    rows = "12,2027-03-01,Sale,9\n12,2027-03-01,Return,-1\n12,2027-03-01,Return,2\n"
+
+    preview = preview_sales(manager, plan, f"Store,Date,Type,Units\n{rows}")
+
+    assert get_row_errors(preview) == [(4, "unsigned_return")]
+
+
+def test_unlabelled_subtotal_among_products_is_an_error(manager, plan):
+    content = "Store,Date,Product,Units\n12,2027-03-01,Zinc,5\n12,2027-03-01,,5\n"
+
+    assert get_row_errors(preview_sales(manager, plan, content)) == [(3, "missing_product")]
+
+
+def test_shift_into_a_blank_last_column_is_an_error(manager, plan):
+    content = "Store,Date,Units,Notes\n12,2027-03-01,5,\n12,2027-03-02,1,234,\n"
+
+    assert get_row_errors(preview_sales(manager, plan, content)) == [(3, "extra_cells")]
 
 
 def test_name_shared_by_two_stores_is_an_error(session, manager, chain, plan):

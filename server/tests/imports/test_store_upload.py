@@ -31,6 +31,12 @@ def test_stores_are_created(manager, url, content):
     assert fetch_stores(manager) == [("Sol", "Logroño", "Mayor, 3", "0012")]
 
 
+def test_row_with_header_words_is_not_taken_for_the_header(manager, url):
+    content = "Store,Area,Address\nYork,,\nStore No 5,Camden Town,High Street\n"
+
+    assert post_file(manager, url, content).json()["newCount"] == 2
+
+
 def test_code_identifies_the_store_and_a_blank_cell_keeps_its_value(session, manager, chain, url):
     create_store(session, chain, name="Old name", city="Leeds", external_code="AB1")
 

@@ -1,6 +1,7 @@
 """Builds spreadsheet files and sends them."""
 
 from io import BytesIO
+from zipfile import ZipFile
 
 from openpyxl import Workbook
 
@@ -21,6 +22,15 @@ def save_workbook(workbook):
     content = BytesIO()
     workbook.save(content)
     return content.getvalue()
+
+
+def replace_xlsx_markup(content, old_markup, new_markup):
+    source, output = ZipFile(BytesIO(content)), BytesIO()
+    assert old_markup in source.read("xl/worksheets/sheet1.xml")
+    with ZipFile(output, "w") as archive:
+        for name in source.namelist():
+            archive.writestr(name, source.read(name).replace(old_markup, new_markup))
+    return output.getvalue()
 
 
 def post_file(api_client, url, content, **options):

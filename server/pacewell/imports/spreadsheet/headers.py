@@ -23,6 +23,9 @@ _ANY_VALUE = "value|sales|sold|amount|total|valor|ventas?|vendidos?"
 _NOT_SALES = (
     "price|precio|pvp|stock|existencias|target|objetivo|discount|descuento|margin|margen"
     "|returns|returned|devoluciones|devueltas|unit cost|unitario|^vat|^iva|^tax"
+    "|^unit$|business unit|measure|per pack|on hand|ordered|purchased|received|compras|compradas"
+    "|[wmy]td|to date|cumulative|acumulad[oa]s?|ly|py|last year|previous|prior|anterior"
+    "|forecast|budget|presupuesto|variance|growth|000s?|thousands|miles"
 )
 
 
@@ -30,7 +33,7 @@ def _build_sales_rules(value_words: str, other_metric_words: str) -> list[tuple[
     return [
         (None, _NOT_SALES),
         ("date", "^(date|fecha|day|dia)$"),
-        ("date", "date|fecha|datetime|timestamp|week ending"),
+        ("date", "date|fecha|datetime|timestamp|week (ending|starting|beginning|commencing)"),
         (None, other_metric_words),
         ("value", f"^({value_words})$"),
         ("value", value_words),
@@ -48,9 +51,10 @@ UNITS_RULES: HeaderRules = _build_sales_rules(_UNITS, f"{_REVENUE}|{_COST}")
 REVENUE_RULES: HeaderRules = [*_build_sales_rules(_REVENUE, _UNITS), ("value", _COST)]
 STORE_RULES: HeaderRules = [
     (None, "post|postal|zip|phone|telefono|mail|email|correo|manager|contact|contacto|chain"),
-    ("city", "city|town|ciudad|localidad|poblacion|municipio"),
-    ("address", "address|street|direccion|domicilio|calle"),
-    ("code", f"({_STORE}).* ({_CODE})|({_CODE}) .*({_STORE})|external code|^(code|codigo)$"),
+    # Anchored, so that a row such as "Store No 5, Camden Town, High Street" is not a header.
+    ("city", "city|^town|ciudad|localidad|poblacion|municipio"),
+    ("address", "address|^street|direccion|domicilio|^calle( y numero)?$"),
+    ("code", f"({_STORE}).* ({_CODE})$|({_CODE}) .*({_STORE})|external code|^(code|codigo)$"),
     ("code", "^(id|ref|cod)$"),
     ("name", f"({_STORE}).* ({_NAME})|({_NAME}) .*({_STORE})|^({_NAME})$"),
     ("name", f"^({_STORE})$"),

@@ -5,19 +5,13 @@ from collections.abc import Iterable
 from decimal import Decimal
 from typing import Literal
 
-from babel.numbers import list_currencies
-
 from pacewell.imports.spreadsheet.cells import Cell, format_cell
 from pacewell.imports.spreadsheet.column_format import ColumnFormat, find_proven_formats
+from pacewell.imports.spreadsheet.currencies import LABEL_PATTERN
 
 DecimalSeparator = Literal[".", ","]
 DECIMAL_SEPARATORS: tuple[DecimalSeparator, ...] = (".", ",")
 
-_CURRENCY_SYMBOL = r"[A-Z]{0,3}[$£¥€\u20a0-\u20c0]|S/|Bs|kr|zł|Kč|Ft|lei"
-_UNIT_WORD = r"(?i:units?|unidad(?:es)?|uds?|pcs|packs?|euros?)"
-_LABEL_PATTERN = re.compile(
-    rf"(?:{_CURRENCY_SYMBOL}|{_UNIT_WORD})(?:\.(?!\d))?|{'|'.join(sorted(list_currencies()))}"
-)
 # -1, and the accounting forms (1) and 1-.
 _NEGATIVE_PATTERN = re.compile(r"[-\u2212–](.*)|\((.*)\)|(.*)-")
 
@@ -61,10 +55,9 @@ def detect_decimal_separator(cells: Iterable[Cell]) -> ColumnFormat[DecimalSepar
 
 def _parse_labelled(cell: str, decimal_separator: DecimalSeparator) -> Decimal | None:
     """Parse an amount that may have a sign, a currency or a unit."""
+    text = format_cell(cell).translate(_FULL_WIDTH_MARKS)
     # The placeholder keeps "5 € 300" from becoming one number.
-    text = _LABEL_PATTERN.sub("¤", format_cell(cell).translate(_FULL_WIDTH_MARKS), count=1).strip(
-        "¤ '"
-    )
+    text = LABEL_PATTERN.sub("¤", text, count=1).strip("¤ '")
     negative = _NEGATIVE_PATTERN.fullmatch(text)
     if negative is None:
         return _parse_unsigned(text, decimal_separator)

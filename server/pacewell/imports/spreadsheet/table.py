@@ -5,6 +5,7 @@ from contextlib import suppress
 from dataclasses import dataclass
 from functools import lru_cache
 from itertools import islice
+from statistics import median_low
 from typing import NamedTuple
 
 from openpyxl.utils import get_column_letter
@@ -23,6 +24,7 @@ from pacewell.imports.spreadsheet.file_errors import (
 )
 from pacewell.imports.spreadsheet.headers import HeaderRules, match_headers
 from pacewell.imports.spreadsheet.numbers import parse_number
+from pacewell.imports.spreadsheet.row_labels import is_return_label, is_total_label
 from pacewell.imports.spreadsheet.xlsx_file import open_xlsx
 
 _SAMPLE_ROW_COUNT = 100
@@ -38,7 +40,9 @@ class Record(NamedTuple):
 
     number: int
     cells: tuple[Cell, ...]
-    first_cell: Cell
+    # Whether a cell that was not requested marks the row.
+    has_total_label: bool
+    has_return_label: bool
     # An unquoted delimiter inside a CSV value shifts the cells after it.
     has_extra_cells: bool
 
@@ -64,8 +68,12 @@ class Table:
         """Yield the non-empty data rows. The cell of a column named None is blank."""
         width = len(self.column_names)
         indexes = [self.column_names.index(name) if name else width for name in column_names]
+        other_indexes = [index for index in range(width) if index not in indexes]
         blank_row: list[Cell] = [""] * (width + 1)
         can_shift = self.sheet.name is None and width < MAX_COLUMN_COUNT
+        # A blank extra cell shows a shift only if the last column, such as notes, can be blank.
+        usual_length = median_low([len(row) for row in self.sample_rows] or [width])
+        max_length = max(width, usual_length) if width - 1 in other_indexes else MAX_COLUMN_COUNT
         numbered_rows = enumerate(self.sheet.read_rows(), start=1)
         # Stores, dates and products repeat, and one object for each saves memory.
         share_cell: Callable[[Cell], Cell] = lru_cache(_SHARED_CELL_COUNT)(lambda cell: cell)
@@ -78,7 +86,21 @@ class Table:
                 raise build_limit_error("file_over_row_limit", MAX_ROW_COUNT)
             padded_row = row[:width] + blank_row
             cells = tuple([share_cell(padded_row[index]) for index in indexes])
-            yield Record(number, cells, share_cell(row[0]), can_shift and any(row[width:]))
+            other_cells = [padded_row[index] for index in other_indexes]
+            yield Record(
+                number,
+                cells,
+                any(map(is_total_label, other_cells)),
+                any(map(is_return_label, other_cells)),
+                can_shift and (len(row) > max_length or any(row[width:])),
+            )
+
+    def has_dates_as_headers(self) -> bool:
+        """Return whether the first row is mostly dates, as in a table with a column per day."""
+        if self.has_header:
+            return False
+        cells = list(filter(None, self.sample_rows[0]))
+        return sum(map(_is_date, cells)) > max(2, len(cells) / 2)
 
 
 def find_tables(content: bytes, code_page: CodePage, rules: HeaderRules) -> list[Table]:
@@ -143,8 +165,11 @@ def _has_figure(row: list[str]) -> bool:
     """Return whether `row` holds data rather than headers: mostly numbers, or a date."""
     cells = list(filter(None, row))
     number_count = sum(parse_number(cell, ".") is not None for cell in cells)
-    has_date = any(parse_date(cell, order) for cell in cells for order in DATE_ORDERS)
-    return has_date or number_count * 4 > len(cells)
+    return any(map(_is_date, cells)) or number_count * 4 > len(cells)
+
+
+def _is_date(cell: Cell) -> bool:
+    return any(parse_date(cell, order) for order in DATE_ORDERS)
 
 
 def _name_columns(headers: list[str]) -> list[str]:

@@ -7,7 +7,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from functools import partial
 from io import BytesIO
-from typing import Any
+from typing import IO, Any
 from zipfile import ZipFile
 
 from openpyxl import load_workbook
@@ -16,6 +16,7 @@ from pacewell.errors import ApiError
 from pacewell.imports.spreadsheet.cells import Cell, Sheet
 from pacewell.imports.spreadsheet.file_errors import (
     MAX_COLUMN_COUNT,
+    MAX_ROW_COUNT,
     MAX_UNZIPPED_BYTES,
     MEGABYTE,
     build_limit_error,
@@ -24,6 +25,8 @@ from pacewell.imports.spreadsheet.file_errors import (
 
 _EXCEL_ROW_LIMIT = 1_048_576
 _ZERO_PADDING_FORMAT = re.compile(r"(0{2,})(;.*)?")
+# The start of a cell's value or inline text that is not empty.
+_VALUE_ELEMENT = re.compile(rb"<[vt](?: [^/>]*)?>[^<]")
 
 
 def open_xlsx(content: bytes) -> list[Sheet]:
@@ -55,6 +58,25 @@ def _check_archive(archive: ZipFile) -> None:
         raise build_limit_error("file_over_unzipped_limit", MAX_UNZIPPED_BYTES // MEGABYTE)
     if not any(re.fullmatch(r"xl/[^/]+\.xml", name) for name in archive.namelist()):
         raise build_unreadable_error("file_not_spreadsheet")
+    for name in archive.namelist():
+        if name.startswith("xl/worksheets/") and name.endswith(".xml"):
+            with archive.open(name) as sheet_xml:
+                _check_row_count(sheet_xml)
+
+
+def _check_row_count(sheet_xml: IO[bytes]) -> None:
+    """Refuse an over-long sheet without parsing it, which takes seconds.
+
+    The declared dimension can be wrong, so filled rows are counted in the markup. Markup that
+    this misses, such as prefixed tags, meets the same limit in `Table.read_records`.
+    """
+    row_count, unfinished_row = 0, b""
+    while chunk := sheet_xml.read(MEGABYTE):
+        *rows, unfinished_row = (unfinished_row[-MEGABYTE:] + chunk).split(b"</row>")
+        row_count += sum(1 for row in rows if _VALUE_ELEMENT.search(row))
+        # One row is the header.
+        if row_count > MAX_ROW_COUNT + 1:
+            raise build_limit_error("file_over_row_limit", MAX_ROW_COUNT)
 
 
 # openpyxl has no public types for read-only worksheets and cells, hence `Any`.
