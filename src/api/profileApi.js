@@ -24,6 +24,9 @@ export const profileApi = api.injectEndpoints({
       // The time zone decides today's date, and so plan progress and overdue tasks.
       invalidatesTags: ['plan', 'task'],
     }),
+    leaveOrganisation: build.mutation({
+      query: () => ({ method: 'DELETE', url: '/me/membership' }),
+    }),
     previewDeletion: build.query({
       query: () => ({ url: '/me/deletion/preview' }),
       providesTags: [buildListTag('member')],
@@ -37,6 +40,7 @@ export const profileApi = api.injectEndpoints({
 export const {
   useCancelDeletionMutation,
   useCreateOrganisationMutation,
+  useLeaveOrganisationMutation,
   useUpdateOrganisationMutation,
   useUpdateProfileMutation,
 } = profileApi;

@@ -46,7 +46,7 @@ export const teamApi = api.injectEndpoints({
     }),
     listReceivedInvites: definePagedList(build, {
       query: () => ({ url: '/me/invites' }),
-      providesTags: [buildListTag('invite')],
+      providesTags: [buildListTag('invite'), buildListTag('member')],
       // No event announces an invite from another organisation, so every visit must ask.
       keepUnusedDataFor: 0,
     }),

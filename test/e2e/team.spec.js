@@ -1,7 +1,14 @@
 import { expect, test } from '@playwright/test';
 
-import { addMember, createWorkspace, generateEmail, getSignInCode } from './support/api';
+import {
+  addMember,
+  createManager,
+  createWorkspace,
+  generateEmail,
+  getSignInCode,
+} from './support/api';
 import { fillField, getText, openApp, openTab, pressButton, selectOption } from './support/app';
+import { createAssignedTask, openTask, TASK_TITLE } from './support/tasks';
 
 const openMoreRow = async (page, title) => {
   await openTab(page, 'More');
@@ -103,4 +110,33 @@ test('a removed member’s open app drops the workspace', async ({ page, request
 
   await expect(getText(page, 'You no longer belong to Alder Pharma')).toBeVisible();
   await expect(page.getByText('North Line')).toHaveCount(0);
+});
+
+test('a removed member can read the change that was not sent', async ({ page, request }) => {
+  const { manager, employee } = await createAssignedTask(request);
+  await openTask(page, employee.email);
+  await page.context().setOffline(true);
+  await pressButton(page, 'Start task');
+  await manager.delete(`/members/${employee.uid}`);
+  await page.context().setOffline(false);
+  await getText(page, '1 change on this phone wasn’t sent').waitFor();
+
+  await pressButton(page, 'View');
+
+  await expect(getText(page, TASK_TITLE)).toBeVisible();
+});
+
+test('someone who created an organisation by mistake joins another', async ({ page, request }) => {
+  const { manager, chain } = await createWorkspace(request);
+  const { email } = await createManager(request);
+  await manager.post('/invites', { email, role: 'chain_coordinator', chainId: chain.id });
+  await openApp(page, email);
+
+  await pressButton(page, 'View');
+  await pressButton(page, 'Leave organisation');
+  await pressButton(page, 'Leave', { exact: true });
+  await pressButton(page, 'Accept invite');
+
+  await openTab(page, 'Chains');
+  await expect(getText(page, 'North Line')).toBeVisible();
 });

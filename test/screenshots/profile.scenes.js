@@ -1,6 +1,6 @@
 import { createManager } from '../e2e/support/api';
 import { getText, openApp, openTab, pressButton } from '../e2e/support/app';
-import { definePageScenes, defineScene } from './support/scenes';
+import { ALL_ROLES, definePageScenes, defineScene } from './support/scenes';
 
 const openProfile = async ({ page, t }) => {
   await openTab(page, t('common.tabs.more'));
@@ -12,9 +12,16 @@ const openDeletion = async context => {
   await pressButton(context.page, context.t('profile.deletion.action'));
 };
 
-defineScene('profile', ['manager', 'employee'], async context => {
+defineScene('profile', ALL_ROLES, async context => {
   await openProfile(context);
   await context.capture('', { isWhole: true });
+});
+
+defineScene('profile-offline', ['employee'], async context => {
+  await openProfile(context);
+  await context.page.unrouteAll({ behavior: 'ignoreErrors' });
+  await context.page.context().setOffline(true);
+  await context.capture();
 });
 
 defineScene('profile-forms', ['manager'], async context => {

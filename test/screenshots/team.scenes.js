@@ -1,4 +1,4 @@
-import { addMember, createWorkspace, signInToApi } from '../e2e/support/api';
+import { addMember, createManager, createWorkspace, signInToApi } from '../e2e/support/api';
 import {
   fillField,
   getText,
@@ -7,6 +7,7 @@ import {
   pressButton,
   selectOption,
 } from '../e2e/support/app';
+import { createAssignedTask, openTask } from '../e2e/support/tasks';
 import { ALL_ROLES, definePageScenes, defineScene } from './support/scenes';
 
 const TEAM_ROLES = ['manager', 'rep', 'coordinator'];
@@ -28,6 +29,13 @@ const openInvites = async context => {
   await context.page.getByRole('checkbox', { name: context.t('team.invites') }).click();
 };
 
+const openContacts = async ({ page, t }) => {
+  await openTab(page, t('common.tabs.chains'));
+  await pressButton(page, /^North Line/);
+  await getText(page, /^Priya Nair/).waitFor();
+  await pressButton(page, t('common.seeAll'));
+};
+
 defineScene('more', ALL_ROLES, async context => {
   await openMore(context);
   await context.capture();
@@ -38,6 +46,20 @@ definePageScenes('team', { roles: TEAM_ROLES, requests: /api\/members(\?|$)/, op
 definePageScenes('member', { roles: TEAM_ROLES, requests: /api\/members\/./, open: openMember });
 
 definePageScenes('invites', { roles: TEAM_ROLES, requests: /api\/invites/, open: openInvites });
+
+definePageScenes('your-invites', {
+  roles: ['invited'],
+  requests: /api\/me\/invites/,
+  open: () => {},
+});
+
+defineScene('team-no-results', ['manager'], async context => {
+  const { page, t, capture } = context;
+  await openTeam(context);
+  await page.getByPlaceholder(t('team.search')).fill('Zebra');
+  await getText(page, t('common.noResults.title')).waitFor();
+  await capture();
+});
 
 defineScene('member-actions', ['manager'], async context => {
   const { page, t, capture } = context;
@@ -71,18 +93,17 @@ defineScene('invite-form', ['manager', 'coordinator'], async context => {
   await capture('invalid');
 });
 
-defineScene('contacts', ['manager', 'employee'], async ({ page, t, capture }) => {
-  await openTab(page, t('common.tabs.chains'));
-  await pressButton(page, /^North Line/);
-  await getText(page, /^Priya Nair/).waitFor();
-  await pressButton(page, t('common.seeAll'));
-  await capture();
+defineScene('contacts', ['manager', 'employee'], async context => {
+  await openContacts(context);
+  await context.capture();
 });
 
 defineScene('joining', [], async ({ page, request, t, capture }) => {
   const { manager, chain, store } = await createWorkspace(request);
   const { email } = await signInToApi(request);
   await openApp(page, email);
+  await pressButton(page, t('signIn.organisation.submit'));
+  await capture('create-invalid', { isWhole: true });
   await pressButton(page, t('common.moreActions'));
   await capture('account-menu');
   await pressButton(page, t('common.close'), { exact: true });
@@ -114,4 +135,35 @@ defineScene('second-invite', [], async context => {
   await pressButton(page, t('common.back'));
   await openInvites(context);
   await capture('team-has-none');
+});
+
+defineScene('leaving', [], async ({ page, request, t, capture }) => {
+  const { manager, chain } = await createWorkspace(request);
+  await manager.patch(`/organisations/${chain.orgId}`, { name: 'Birch Labs' });
+  const { email } = await createManager(request);
+  await manager.post('/invites', { email, role: 'chain_coordinator', chainId: chain.id });
+  await openApp(page, email);
+  await capture('dashboard');
+  await pressButton(page, t('team.accept.view'), { exact: true });
+  await capture('invites', { isWhole: true });
+  await pressButton(page, t('team.leave.action'));
+  await capture('confirm');
+});
+
+defineScene('removed', [], async ({ page, request, t, capture }) => {
+  const { manager, employee } = await createAssignedTask(request);
+  await openTask(page, employee.email, t('common.tabs.tasks'));
+  await page.route(
+    '**/api/tasks/*/status',
+    async route => {
+      await manager.delete(`/members/${employee.uid}`);
+      await route.fallback();
+    },
+    { times: 1 }
+  );
+  await pressButton(page, t('tasks.start'));
+  await getText(page, t('team.unsentWrites', { count: 1 })).waitFor();
+  await capture();
+  await pressButton(page, t('team.accept.view'), { exact: true });
+  await capture('unsent');
 });

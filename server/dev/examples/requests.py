@@ -55,6 +55,17 @@ def _build_new_user_request(workspace: "Workspace", **fields: object) -> Example
     return ExampleRequest(token=workspace.sign_in(generate_email()), **fields)
 
 
+def _build_organisation(workspace: "Workspace") -> ExampleRequest:
+    body = {"name": "Alder Pharma", "country": "GB", "timeZone": "UTC"}
+    return _build_new_user_request(workspace, body=body)
+
+
+def _build_only_member_request(workspace: "Workspace") -> ExampleRequest:
+    creation = _build_organisation(workspace)
+    workspace.send_request("createOrganisation", creation)
+    return ExampleRequest(token=creation.token)
+
+
 def _build_deletion_cancellation(workspace: "Workspace") -> ExampleRequest:
     email = generate_email()
     workspace.send_request("requestDeletion", ExampleRequest(token=workspace.sign_in(email)))
@@ -138,9 +149,8 @@ REQUEST_BUILDERS: dict[str, Callable[["Workspace"], ExampleRequest]] = {
     "updateProfile": lambda _: ExampleRequest(body={"name": _generate_name()}),
     "requestDeletion": lambda w: _build_new_user_request(w, body={}),
     "cancelDeletion": _build_deletion_cancellation,
-    "createOrganisation": lambda w: _build_new_user_request(
-        w, body={"name": "Alder Pharma", "country": "GB", "timeZone": "UTC"}
-    ),
+    "createOrganisation": _build_organisation,
+    "leaveOrganisation": _build_only_member_request,
     "updateOrganisation": lambda w: _build_id_request(w.org_id, body={"name": _generate_name()}),
     "getMember": lambda w: _build_id_request(w.peer_uid),
     "updateMember": lambda w: _build_id_request(

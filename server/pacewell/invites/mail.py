@@ -19,6 +19,14 @@ BODIES = {
     "Para aceptar, abre la aplicación Pacewell e inicia sesión con {email}.\n"
     "Si no esperabas esta invitación, ignora este correo.\n",
 }
+MEMBER_BODIES = {
+    "en": "You were invited to {organisation} on Pacewell, but {email} is already a member.\n\n"
+    "If your role or chain has changed, ask a manager to change your access.\n"
+    "Otherwise, ignore this e-mail.\n",
+    "es": "Te han invitado a {organisation} en Pacewell, pero {email} ya es miembro.\n\n"
+    "Si has cambiado de rol o de cadena, pide a un responsable que cambie tu acceso.\n"
+    "Si no, ignora este correo.\n",
+}
 ROLE_NAMES = {
     Role.MANAGER: {"en": "Manager", "es": "Responsable"},
     Role.REP: {"en": "Field representative", "es": "Delegado"},
@@ -27,7 +35,10 @@ ROLE_NAMES = {
 }
 
 
-def build_invite_mail(recipient: str, invite: InviteOut, language: Language) -> Mail:
+def build_invite_mail(
+    recipient: str, invite: InviteOut, language: Language, *, is_member: bool
+) -> Mail:
+    """If `is_member`, the recipient belongs to a competing chain: omit the sender and scope."""
     store_names = ", ".join(store.name for store in invite.stores)
     access_parts = [ROLE_NAMES[invite.role][language], invite.chain_name, store_names]
     values = {
@@ -36,4 +47,5 @@ def build_invite_mail(recipient: str, invite: InviteOut, language: Language) -> 
         "access": " · ".join(part for part in access_parts if part),
         "email": recipient,
     }
-    return Mail(recipient, SUBJECTS[language].format(**values), BODIES[language].format(**values))
+    body = (MEMBER_BODIES if is_member else BODIES)[language]
+    return Mail(recipient, SUBJECTS[language].format(**values), body.format(**values))

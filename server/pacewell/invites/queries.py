@@ -6,13 +6,14 @@ from typing import Any
 from sqlalchemy import Row, Select
 from sqlalchemy.orm import Session
 
-from pacewell.auth.caller import Caller
+from pacewell.auth.caller import Caller, build_caller
 from pacewell.chains.models import Chain
 from pacewell.invites.models import Invite
-from pacewell.invites.schemas import InviteFilter, InviteOut
+from pacewell.invites.schemas import InviteFilter, InviteOut, ReceivedInvitePage
 from pacewell.invites.scope import IS_PENDING, select_invites, select_received_invites
 from pacewell.members.access import TEAM_READER_ROLES, load_store_summaries
 from pacewell.members.models import Member, User
+from pacewell.organisations.leaving import can_leave_organisation
 from pacewell.organisations.models import Organisation
 from pacewell.pagination import Page, PageRequest, fetch_page
 from pacewell.text_search import build_search_condition
@@ -26,8 +27,12 @@ def list_invites(session: Session, caller: Caller, query: InviteFilter) -> Page[
     return _fetch_invite_page(session, invites, query)
 
 
-def list_received_invites(session: Session, user: User, query: PageRequest) -> Page[InviteOut]:
-    return _fetch_invite_page(session, select_received_invites(user), query)
+def list_received_invites(
+    session: Session, user: User, member: Member | None, query: PageRequest
+) -> ReceivedInvitePage:
+    page = _fetch_invite_page(session, select_received_invites(user), query)
+    can_leave = member is not None and can_leave_organisation(session, build_caller(member))
+    return ReceivedInvitePage(**dict(page), can_leave_organisation=can_leave)
 
 
 def read_invite(session: Session, caller: Caller, invite: Invite) -> InviteOut:

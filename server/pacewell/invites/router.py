@@ -4,11 +4,11 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from pacewell.auth.dependencies import CurrentCaller, CurrentUser
+from pacewell.auth.dependencies import CurrentCaller, CurrentIdentity, CurrentUser
 from pacewell.database import DatabaseSession
 from pacewell.dependencies import AppMailer, AppSettings, MailReservation
 from pacewell.invites import queries, service
-from pacewell.invites.schemas import InviteCreate, InviteFilter, InviteOut
+from pacewell.invites.schemas import InviteCreate, InviteFilter, InviteOut, ReceivedInvitePage
 from pacewell.members.profile_schemas import ProfileOut
 from pacewell.members.profile_service import build_profile
 from pacewell.pagination import Page, PageRequest
@@ -42,10 +42,13 @@ def revoke_invite(session: DatabaseSession, caller: CurrentCaller, id: UUID) -> 
 
 @router.get("/me/invites")
 def list_received_invites(
-    session: DatabaseSession, user: CurrentUser, query: Annotated[PageRequest, Query()]
-) -> Page[InviteOut]:
+    session: DatabaseSession,
+    identity: CurrentIdentity,
+    user: CurrentUser,
+    query: Annotated[PageRequest, Query()],
+) -> ReceivedInvitePage:
     """List the pending invites addressed to the user, newest first."""
-    return queries.list_received_invites(session, user, query)
+    return queries.list_received_invites(session, user, identity.member, query)
 
 
 @router.post("/invites/{id}/accept")

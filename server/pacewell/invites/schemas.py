@@ -1,10 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from pacewell.invites.models import InviteStatus
 from pacewell.members.access import Access, StoreSummary
 from pacewell.members.models import Role
-from pacewell.pagination import PageRequest
+from pacewell.pagination import Page, PageRequest
 from pacewell.schemas import ApiModel, Email, ShortText
 
 
@@ -30,3 +32,9 @@ class InviteOut(ApiModel):
     created_by: UUID
     created_by_name: str
     created_at: datetime
+
+
+class ReceivedInvitePage(Page[InviteOut]):
+    can_leave_organisation: bool = Field(
+        description="Whether the user has a membership that `DELETE /me/membership` can end."
+    )

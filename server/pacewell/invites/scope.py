@@ -4,7 +4,7 @@ from sqlalchemy import Select, false, select
 
 from pacewell.auth.caller import Caller
 from pacewell.invites.models import Invite, InviteStatus
-from pacewell.members.models import Role, User
+from pacewell.members.models import Member, Role, User
 
 IS_PENDING = Invite.status == InviteStatus.PENDING
 
@@ -18,5 +18,11 @@ def select_invites(caller: Caller) -> Select[Invite]:
 
 
 def select_received_invites(user: User) -> Select[Invite]:
-    """Select the pending invites addressed to `user`, from every organisation."""
-    return select(Invite).where(Invite.email == user.email, IS_PENDING)
+    """Select the pending invites addressed to `user`.
+
+    An invite from the user's own organisation is excluded: it comes from a competing chain.
+    """
+    own_org_id = select(Member.org_id).where(Member.user_id == user.id, Member.active)
+    return select(Invite).where(
+        Invite.email == user.email, IS_PENDING, Invite.org_id.not_in(own_org_id)
+    )

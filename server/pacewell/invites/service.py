@@ -15,9 +15,10 @@ from pacewell.invites.queries import read_invite
 from pacewell.invites.schemas import InviteCreate, InviteOut
 from pacewell.invites.scope import IS_PENDING, select_invites, select_received_invites
 from pacewell.invites.status import publish_invite_change, revoke_pending_invites, set_invite_status
-from pacewell.mail import Mailer
+from pacewell.mail import Mail, Mailer
 from pacewell.members.access import require_can_manage, require_grantable_access
 from pacewell.members.membership import (
+    find_membership,
     lock_membership,
     publish_member_change,
     require_no_membership,
@@ -49,9 +50,7 @@ def create_invite(
     publish_invite_change(session, invite)
 
     result = read_invite(session, caller, invite)
-    recipient_language = session.scalar(select(User.language).where(User.email == body.email))
-    sender = get_member(session, caller, caller.member_id).user
-    mailer.send_mail(build_invite_mail(body.email, result, recipient_language or sender.language))
+    mailer.send_mail(_build_mail(session, caller, body.email, result))
     return result
 
 
@@ -89,6 +88,14 @@ def accept_invite(session: Session, user: User, invite_id: UUID) -> Member:
     # A second invite left pending would let the member rejoin after a removal.
     revoke_pending_invites(session, Invite.org_id == invite.org_id, Invite.email == user.email)
     return member
+
+
+def _build_mail(session: Session, caller: Caller, email: str, invite: InviteOut) -> Mail:
+    sender = get_member(session, caller, caller.member_id).user
+    recipient = session.scalar(select(User).where(User.email == email))
+    membership = find_membership(session, recipient) if recipient else None
+    is_member = membership is not None and membership.org_id == caller.org_id
+    return build_invite_mail(email, invite, (recipient or sender).language, is_member=is_member)
 
 
 def _require_below_hourly_limit(session: Session, settings: Settings, caller: Caller) -> None:

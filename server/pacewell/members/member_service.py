@@ -59,7 +59,7 @@ def update_member(session: Session, caller: Caller, member_id: UUID, access: Acc
     if access.role != Role.MANAGER:
         require_another_manager(session, caller, member)
 
-    # Published before and after, so that both the previous chain and the new one hear of it.
+    # Published before and after, so that the previous and the new chain get the event.
     publish_member_change(session, member)
     member.role = access.role
     member.chain_id = access.chain_id

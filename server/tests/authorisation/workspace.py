@@ -20,7 +20,7 @@ TODAY = get_today("UTC")
 
 
 @dataclass(frozen=True)
-class Side:
+class ChainFixture:
     """A chain, with its supplier's staff. Every record of the chain has its name in its text."""
 
     actors: dict[str, Any]
@@ -39,12 +39,12 @@ class Workspace:
 
 def create_workspace(client, session, sign_in):
     alder, birch = (_create_supplier(session, sign_in, name) for name in ("Alder", "Birch"))
-    own = _create_side(session, sign_in, alder, "North")
-    other_chain = _create_side(session, sign_in, alder, "South")
-    other_organisation = _create_side(session, sign_in, birch, "East")
+    own = _create_chain_fixture(session, sign_in, alder, "North")
+    other_chain = _create_chain_fixture(session, sign_in, alder, "South")
+    other_organisation = _create_chain_fixture(session, sign_in, birch, "East")
     actors = {
         **own.actors,
-        **_create_locked_out_managers(session, sign_in, alder["manager"].member.organisation),
+        **_create_inactive_managers(session, sign_in, alder["manager"].member.organisation),
         "other_chain": other_chain.actors["coordinator"],
         "other_organisation": other_organisation.actors["manager"],
         "no_token": client,
@@ -61,14 +61,14 @@ def _create_supplier(session, sign_in, name):
     return {"manager": manager, "rep": rep}
 
 
-def _create_locked_out_managers(session, sign_in, organisation):
+def _create_inactive_managers(session, sign_in, organisation):
     removed, leaving = (create_member(session, organisation, Role.MANAGER) for _ in range(2))
     removed.active = False
     leaving.user.deletion_requested_at = get_now()
     return {"removed_manager": sign_in(removed), "deletion_pending": sign_in(leaving)}
 
 
-def _create_side(session, sign_in, supplier, chain_name):
+def _create_chain_fixture(session, sign_in, supplier, chain_name):
     manager, rep = supplier["manager"], supplier["rep"]
     organisation = manager.member.organisation
     name = f"{organisation.name} {chain_name}"
@@ -95,7 +95,7 @@ def _create_side(session, sign_in, supplier, chain_name):
         **_create_conversation(manager, coordinator, name),
     }
     actors = {"coordinator": coordinator, "employee": employee, "no_membership": invitee}
-    return Side(supplier | actors, {key: str(value) for key, value in ids.items()})
+    return ChainFixture(supplier | actors, {key: str(value) for key, value in ids.items()})
 
 
 def _create_plans(session, manager, chain, store):

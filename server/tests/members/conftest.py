@@ -1,7 +1,7 @@
 import pytest
 
 from pacewell.members.models import Role
-from tests.support.factories import create_chain, create_member
+from tests.support.factories import create_chain, create_member, create_organisation
 from tests.support.team_factories import create_non_member
 
 
@@ -14,6 +14,12 @@ def other_chain(session, organisation):
 def competitor(session, organisation, other_chain):
     """The `Member` record of the other chain's coordinator."""
     return create_member(session, organisation, Role.CHAIN_COORDINATOR, chain=other_chain)
+
+
+@pytest.fixture
+def foreign_manager(session):
+    """The `Member` record of another organisation's manager."""
+    return create_member(session, create_organisation(session, "Birch Labs"), Role.MANAGER)
 
 
 @pytest.fixture

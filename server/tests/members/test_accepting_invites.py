@@ -5,7 +5,6 @@ import pytest
 
 from pacewell.members.models import Role
 from tests.support.api_client import get_error, get_item_values
-from tests.support.factories import create_member, create_organisation
 from tests.support.team_factories import create_invite
 
 
@@ -13,11 +12,6 @@ from tests.support.team_factories import create_invite
 def invite(session, manager, newcomer, chain, store):
     email = newcomer.member.user.email
     return create_invite(session, manager.member, email, Role.STORE_EMPLOYEE, chain, [store])
-
-
-@pytest.fixture
-def foreign_manager(session):
-    return create_member(session, create_organisation(session, "Birch Labs"), Role.MANAGER)
 
 
 def accept_invite(client, invite):

@@ -88,6 +88,24 @@ def test_reply_does_not_reveal_another_chains_member(coordinator, competitor, ch
     assert response.status_code == 201
 
 
+def test_mail_to_another_chains_member_omits_the_sender_and_scope(
+    mailer, coordinator, competitor, chain, store
+):
+    send_invite(coordinator, competitor.user.email, Role.STORE_EMPLOYEE, chain, [store])
+
+    body = mailer.sent_mail[-1].body
+    names = [coordinator.member.user.name, chain.name, store.name]
+    assert [name for name in names if name in body] == []
+
+
+def test_another_chains_member_cannot_read_the_invite(
+    sign_in, coordinator, competitor, chain, store
+):
+    send_invite(coordinator, competitor.user.email, Role.STORE_EMPLOYEE, chain, [store])
+
+    assert sign_in(competitor).get("/me/invites").json()["items"] == []
+
+
 def test_reply_does_not_reveal_another_chains_invite(
     session, manager, coordinator, other_chain, chain, store
 ):

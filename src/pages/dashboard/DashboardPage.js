@@ -6,6 +6,7 @@ import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { useResource } from '../../hooks/useResource';
 import { Page } from '../common/Page';
 import { ResourceContent } from '../common/ScrollContent';
+import { PendingInviteBanner } from '../team/PendingInviteBanner';
 import { ActivePlans } from './ActivePlans';
 import { CountTiles } from './CountTiles';
 import { OwnTasks } from './OwnTasks';
@@ -27,6 +28,7 @@ export const DashboardPage = () => {
       <ResourceContent resource={resource} skeleton="cards">
         {dashboard => (
           <>
+            {!dashboard.hasChains && <PendingInviteBanner />}
             <CountTiles dashboard={dashboard} />
             {canReadPlans ? <ActivePlans dashboard={dashboard} /> : <OwnTasks />}
           </>

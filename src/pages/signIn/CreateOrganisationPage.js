@@ -17,6 +17,7 @@ import { Text } from '../../widgets/Text';
 import { FormPage } from '../common/FormPage';
 import { AccountMenu } from '../profile/AccountMenu';
 import { SupplierNameField, UserNameField } from '../profile/NameFields';
+import { UnsentWritesBanner } from '../team/UnsentWritesBanner';
 
 /** Keeps an employee who signs in before their invite arrives from creating an organisation. */
 const InviteCheckCard = ({ inviteCount, onPress }) => {
@@ -73,6 +74,7 @@ export const CreateOrganisationPage = ({ navigation }) => {
       onSubmit={submit}
       isSubmitting={isSubmitting}
     >
+      <UnsentWritesBanner />
       <InviteCheckCard
         inviteCount={profile.pendingInviteCount}
         onPress={() => navigation.navigate(ROUTES.ACCEPT_INVITE, undefined, { pop: true })}

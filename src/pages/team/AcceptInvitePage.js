@@ -16,6 +16,8 @@ import { Page } from '../common/Page';
 import { PagedList } from '../common/PagedList';
 import { AccountMenu } from '../profile/AccountMenu';
 import { InviteCard } from './InviteCard';
+import { LeaveOrganisationButton } from './LeaveOrganisationButton';
+import { UnsentWritesBanner } from './UnsentWritesBanner';
 
 const AcceptButton = ({ invite }) => {
   const { t } = useTranslation();
@@ -34,35 +36,38 @@ const AcceptButton = ({ invite }) => {
   );
 };
 
-/** The invites addressed to the user. A member can read them, and is told why not accept. */
+/** The invites addressed to the user. A member is told why they cannot accept one. */
 export const AcceptInvitePage = ({ navigation }) => {
   const { t } = useTranslation();
   const { notify } = useNotify();
   const { email, membership } = useSelector(selectProfile);
   const invites = usePagedList(teamApi.endpoints.listReceivedInvites);
 
-  const [checkAgain] = useAction(async () => {
+  const [checkInvites] = useAction(async () => {
     const { data, error } = await invites.refetch();
     if (error) throw error;
     if (data.pages[0].items.length === 0) notify(t('team.accept.stillEmpty'));
   });
 
-  const notice = membership && invites.items.length > 0 && (
+  const isBlocked = Boolean(membership) && invites.items.length > 0;
+  const canLeave = isBlocked && invites.data.canLeaveOrganisation;
+
+  const notice = isBlocked ? (
     <Banner
       icon="information-outline"
       title={t('team.accept.alreadyMember.title', { organisation: membership.organisation.name })}
-      message={t('team.accept.alreadyMember.message')}
+      message={t(`team.accept.alreadyMember.${canLeave ? 'canLeave' : 'message'}`)}
     />
-  );
+  ) : undefined;
 
-  const footer = !membership && (
-    <ActionBar>
-      <Button
-        variant="text"
-        label={t('team.accept.createInstead')}
-        onPress={() => navigation.navigate(ROUTES.CREATE_ORGANISATION, undefined, { pop: true })}
-      />
-    </ActionBar>
+  const action = membership ? (
+    canLeave && <LeaveOrganisationButton organisation={membership.organisation} />
+  ) : (
+    <Button
+      variant="text"
+      label={t('team.accept.createInstead')}
+      onPress={() => navigation.navigate(ROUTES.CREATE_ORGANISATION, undefined, { pop: true })}
+    />
   );
 
   return (
@@ -72,12 +77,13 @@ export const AcceptInvitePage = ({ navigation }) => {
       resource={invites}
       hasConnectionStatus={Boolean(membership)}
       headerActions={!membership && <AccountMenu />}
-      footer={footer}
+      toolbar={!membership && <UnsentWritesBanner />}
+      footer={action && <ActionBar>{action}</ActionBar>}
     >
       <PagedList
         list={invites}
         layout="cards"
-        header={notice || undefined}
+        header={notice}
         emptyState={
           <EmptyState
             illustration="people"
@@ -85,7 +91,7 @@ export const AcceptInvitePage = ({ navigation }) => {
             message={t('team.accept.empty.message', { email })}
             actionLabel={t('team.accept.empty.action')}
             actionIcon="refresh"
-            onAction={checkAgain}
+            onAction={checkInvites}
           />
         }
         renderItem={invite => (

@@ -150,12 +150,23 @@ describe('receiving', () => {
   });
 
   test('a member is told why they cannot accept another invite', async () => {
-    const workspace = await createWorkspace();
+    const workspace = await createWorkspace({ role: 'rep' });
     addInvite(workspace.db, { email: workspace.user.email, organisationName: 'Birch Labs' });
 
     await openMoreRow(workspace, 'View');
 
     expect(await screen.findByText('You already belong to Alder Pharma')).toBeOnTheScreen();
-    expect(screen.queryByText('Accept invite')).toBeNull();
+    expect(screen.queryByText(/^(Accept invite|Leave organisation)$/)).toBeNull();
+  });
+
+  test('an organisation’s only member can leave it, and is then offered the invite', async () => {
+    const workspace = await createWorkspace();
+    addInvite(workspace.db, { email: workspace.user.email, organisationName: 'Birch Labs' });
+    await openMoreRow(workspace, 'View');
+
+    await pressText('Leave organisation');
+    await pressText('Leave');
+
+    expect(await screen.findByText('Accept invite')).toBeOnTheScreen();
   });
 });

@@ -95,6 +95,11 @@ const findContacts = ({ db, user, query }) =>
 
 const countMembers = (db, role) => db.users.filter(user => user.membership?.role === role).length;
 
+const canLeaveOrganisation = (db, user) =>
+  user.membership?.role === 'manager' &&
+  db.plans.length === 0 &&
+  db.users.every(other => other === user || !other.membership);
+
 const getErasureTime = () => moment().add(ERASURE_DELAY_DAYS, 'days').toISOString();
 
 export const buildDeletionRequest = () => ({
@@ -120,11 +125,14 @@ export const teamHandlers = {
     ),
   createInvite: ({ db, body }) => addInvite(db, body),
   revokeInvite: ({ db, path }) => removeInvite(db, path.id),
-  listReceivedInvites: ({ db, user, query }) =>
-    buildPage(
+  listReceivedInvites: ({ db, user, query }) => ({
+    ...buildPage(
       db.invites.filter(({ email }) => email === user.email),
       query
     ),
+    canLeaveOrganisation: canLeaveOrganisation(db, user),
+  }),
+  leaveOrganisation: ({ user }) => Object.assign(user, { membership: null }),
   acceptInvite: ({ db, user, path }) =>
     Object.assign(user, {
       membership: buildMembership(db.organisations[0], removeInvite(db, path.id)),

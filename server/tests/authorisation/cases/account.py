@@ -13,6 +13,7 @@ CASES = [
     Case("GET /me", allow_signed_in(200)),
     Case("PATCH /me", allow_signed_in(200)._replace(deletion_pending=403), {"name": "Noor"}),
     Case("GET /me/invites", allow_signed_in(200)._replace(deletion_pending=403)),
+    Case("DELETE /me/membership", Outcomes(409, 403, 403, 403, 403, 409)),
     Case("GET /me/deletion/preview", allow_signed_in(200)),
     Case("POST /me/deletion", allow_signed_in(204)),
     Case(
