@@ -1,4 +1,4 @@
-"""Access is a role with its scope. An invite offers it, and a member holds it."""
+"""Access is a role with its scope. Invites and members both have one."""
 
 from collections.abc import Iterable
 from uuid import UUID

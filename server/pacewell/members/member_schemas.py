@@ -19,6 +19,7 @@ class MemberOut(ContactOut):
     stores: list[StoreSummary]
     active: bool
     created_at: datetime
+    can_message: bool
     can_manage: bool = Field(description="Whether the caller's role can remove this member.")
     deletion_requested_at: datetime | None = Field(description="Null unless `canManage`.")
     erasure_due_at: datetime | None = Field(description="Null unless `canManage`.")

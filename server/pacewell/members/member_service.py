@@ -126,6 +126,7 @@ def _build_member(
         stores=stores,
         active=member.active,
         created_at=member.created_at,
+        can_message=member.id != caller.member_id and user.deletion_requested_at is None,
         can_manage=is_managed,
         deletion_requested_at=user.deletion_requested_at if is_managed else None,
         erasure_due_at=user.erasure_due_at if is_managed else None,

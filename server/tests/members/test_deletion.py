@@ -27,6 +27,12 @@ def test_pending_deletion_is_hidden_from_those_who_cannot_manage_the_member(coor
     assert coordinator.get(f"/members/{rep.uid}").json()["deletionRequestedAt"] is None
 
 
+def test_member_with_a_pending_deletion_cannot_be_messaged(coordinator, rep):
+    rep.post("/me/deletion")
+
+    assert coordinator.get(f"/members/{rep.uid}").json()["canMessage"] is False
+
+
 def test_user_without_membership_can_request_deletion(newcomer):
     assert newcomer.post("/me/deletion").status_code == 204
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { isAccessError } from '../../api/sendRequest';
 import { teamApi, useRemoveMemberMutation } from '../../api/teamApi';
 import { colors } from '../../globalStyles';
 import { useAction } from '../../hooks/useAction';
@@ -85,21 +86,25 @@ const RemoveCard = ({ member: { uid, name } }) => {
   );
 };
 
+const useMemberResource = (uid, listCopy) => {
+  const resource = useResource(teamApi.endpoints.getMember, uid);
+  return resource.data || isAccessError(resource.error) ? resource : { ...resource, ...listCopy };
+};
+
 export const MemberPage = ({ navigation, route }) => {
-  const { uid } = route.params;
+  const { uid, listCopy } = route.params;
   const { t } = useTranslation();
   const format = useFormat();
   const { canEditMembers } = usePermissions();
   const isSelf = useMembership().uid === uid;
-  const resource = useResource(teamApi.endpoints.getMember, uid);
+  const resource = useMemberResource(uid, listCopy);
   const member = resource.data;
-  const canMessage = member && !member.erasureDueAt && !isSelf;
 
   return (
     <Page
       title={t('team.member')}
       resource={resource}
-      footer={canMessage && <MessageMemberButton uid={uid} />}
+      footer={member?.canMessage && <MessageMemberButton uid={uid} />}
     >
       <ResourceContent resource={resource}>
         {({ erasureDueAt, role, canManage }) => (

@@ -10,8 +10,11 @@ import { ListRow } from '../../widgets/ListRow';
 import { StatusChip } from '../../widgets/StatusChip';
 import { useContactLinks } from './useContactLinks';
 
-/** A member or a contact. A role that cannot open the member's page can call them from here. */
-export const MemberRow = ({ member }) => {
+/**
+ * A member or a contact. A role that cannot open the member's page can call them from here.
+ * @param {{data, fetchedAt}} [props.listCopy] What that page shows until it loads, and offline.
+ */
+export const MemberRow = ({ member, listCopy }) => {
   const { uid, name, phone, role, stores = [], deletionRequestedAt } = member;
   const { t } = useTranslation();
   const format = useFormat();
@@ -19,6 +22,8 @@ export const MemberRow = ({ member }) => {
   const { canReadTeam } = usePermissions();
   const { callPhone } = useContactLinks(member);
   const isSelf = useMembership().uid === uid;
+
+  const openMember = () => navigation.navigate(ROUTES.MEMBER, { uid, listCopy });
 
   const storeText =
     stores.length > 1 ? t('team.storeCount', { count: stores.length }) : stores[0]?.name;
@@ -32,7 +37,7 @@ export const MemberRow = ({ member }) => {
       title={isSelf ? t('team.self', { name }) : name}
       subtitle={format.details(t(`common.roles.${role}`), storeText)}
       trailing={callButton}
-      onPress={canReadTeam ? () => navigation.navigate(ROUTES.MEMBER, { uid }) : undefined}
+      onPress={canReadTeam ? openMember : undefined}
     >
       {Boolean(deletionRequestedAt) && (
         <StatusChip tone="warning" icon="delete-clock-outline" label={t('team.deletionPending')} />

@@ -87,7 +87,9 @@ export const TeamPage = ({ navigation, route }) => {
           search={search}
           keyExtractor={({ uid }) => uid}
           getSectionTitle={({ chainName }) => chainName ?? organisation.name}
-          renderItem={member => <MemberRow member={member} />}
+          renderItem={member => (
+            <MemberRow member={member} listCopy={{ data: member, fetchedAt: members.fetchedAt }} />
+          )}
         />
       )}
     </Page>

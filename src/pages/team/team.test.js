@@ -10,6 +10,7 @@ import {
   pressText,
   renderApp,
   selectOption,
+  setConnected,
 } from '../../../test/renderApp';
 import { createWorkspace } from '../../../test/workspace';
 
@@ -129,6 +130,18 @@ test('a member whose deletion is pending is flagged', async () => {
   await openMoreRow(workspace, 'Team');
 
   expect(await screen.findByText('Deletion pending')).toBeOnTheScreen();
+});
+
+test('a listed member’s phone number can be read offline', async () => {
+  const workspace = await createWorkspace();
+  addEmployee(workspace, { phone: '+44 7700 900123' });
+  await openMoreRow(workspace, 'Team');
+  await screen.findByText('Sam Ellis');
+  await setConnected(workspace, false);
+
+  await pressText('Sam Ellis');
+
+  expect(await screen.findByText('+44 7700 900123')).toBeOnTheScreen();
 });
 
 test('an address cannot add header fields to the mail link', async () => {

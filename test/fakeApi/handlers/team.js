@@ -72,6 +72,7 @@ const presentMember = (db, { membership: viewer }, { membership, ...user }) => (
   name: user.name ?? user.email,
   active: true,
   createdAt: membership.organisation.createdAt,
+  canMessage: membership.uid !== viewer.uid && !user.deletionRequestedAt,
   canManage:
     viewer.role === 'manager' ||
     (viewer.role === 'chain_coordinator' && membership.role === 'store_employee'),
