@@ -31,7 +31,11 @@ export default defineConfig(({ command }) => ({
   plugins: [jsxInJavaScript],
   define: { global: 'globalThis', __DEV__: command === 'serve' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions, mainFields },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  optimizeDeps: {
+    // The JSX transform adds this import after the dependency scan.
+    include: ['react/jsx-runtime'],
+    rolldownOptions: { resolve: { extensions }, moduleTypes },
+  },
   build: {
     outDir: '../../build/preview',
     emptyOutDir: true,
