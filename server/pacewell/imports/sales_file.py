@@ -5,7 +5,14 @@ from dataclasses import dataclass, field
 from functools import cache
 
 from pacewell.imports.row_report import RowReport, start_report
-from pacewell.imports.sales_rows import Figures, PlanRules, SalesRowReader
+from pacewell.imports.sales_rows import (
+    DATE_INDEX,
+    PRODUCT_INDEX,
+    VALUE_INDEX,
+    Figures,
+    PlanRules,
+    SalesRowReader,
+)
 from pacewell.imports.sales_schemas import (
     DateExample,
     NumberExample,
@@ -20,13 +27,11 @@ from pacewell.imports.spreadsheet.dates import detect_date_order, parse_date
 from pacewell.imports.spreadsheet.file_errors import build_unreadable_error
 from pacewell.imports.spreadsheet.headers import REVENUE_RULES, UNITS_RULES
 from pacewell.imports.spreadsheet.numbers import detect_decimal_separator, parse_number
-from pacewell.imports.spreadsheet.row_labels import is_total_label
 from pacewell.imports.spreadsheet.table import Record
 from pacewell.imports.store_index import StoreIndex
+from pacewell.imports.subtotals import remove_subtotals
 from pacewell.imports.uploaded_file import Preset, UploadedFile, open_upload
 from pacewell.plans.models import Metric
-
-_DATE_INDEX, _VALUE_INDEX, _PRODUCT_INDEX = 1, 2, 3
 
 
 @dataclass(frozen=True)
@@ -63,6 +68,9 @@ def read_sales_file(
     report = start_report(upload.table, records)
     _choose_date_order(reading, form, records, plan)
     _choose_decimal_separator(reading, form, records)
+    record_count = len(records)
+    records = remove_subtotals(records, stores)
+    report.ignored_counts["total"] = record_count - len(records)
     if reading.product_column:
         records = _filter_products(reading, form, records, report)
 
@@ -102,7 +110,7 @@ def _find_sole_best(ranks: dict[str, int]) -> str | None:
 def _choose_date_order(
     reading: SalesReading, form: SalesUploadForm, records: list[Record], plan: PlanRules
 ) -> None:
-    cells = (record.cells[_DATE_INDEX] for record in records)
+    cells = (record.cells[DATE_INDEX] for record in records)
     detected = detect_date_order(cells, plan.start_date, plan.end_date)
     reading.date_order = form.date_order or detected.value
     if detected.example:
@@ -116,7 +124,7 @@ def _choose_date_order(
 def _choose_decimal_separator(
     reading: SalesReading, form: SalesUploadForm, records: list[Record]
 ) -> None:
-    detected = detect_decimal_separator(record.cells[_VALUE_INDEX] for record in records)
+    detected = detect_decimal_separator(record.cells[VALUE_INDEX] for record in records)
     reading.decimal_separator = form.decimal_separator or detected.value
     if detected.example:
         reading.number_example = NumberExample(
@@ -131,10 +139,9 @@ def _filter_products(
 ) -> list[Record]:
     """List the file's products in `reading`, and return the records that are not ruled out."""
     format_product = cache(format_cell)
-    row_counts = Counter(format_product(record.cells[_PRODUCT_INDEX]) for record in records)
-    total_labels = set(filter(is_total_label, row_counts))
+    row_counts = Counter(format_product(record.cells[PRODUCT_INDEX]) for record in records)
     # A row with no product is kept, so that it is reported as a total, a title or an error.
-    names = sorted(row_counts.keys() - total_labels - {"", reading.product_column}, key=str.lower)
+    names = sorted(row_counts.keys() - {"", reading.product_column}, key=str.lower)
     if form.include_all_products or (form.included_products is None and len(names) == 1):
         included = set(names)
     else:
@@ -147,9 +154,7 @@ def _filter_products(
 
     excluded = set(names) - included
     report.ignored_counts["other_product"] = sum(row_counts[name] for name in excluded)
-    report.ignored_counts["total"] = sum(row_counts[label] for label in total_labels)
-    excluded |= total_labels
-    return [r for r in records if format_product(r.cells[_PRODUCT_INDEX]) not in excluded]
+    return [r for r in records if format_product(r.cells[PRODUCT_INDEX]) not in excluded]
 
 
 def _find_questions(reading: SalesReading) -> list[Question]:

@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from functools import cache
-from operator import attrgetter
 from uuid import UUID
 
 from pacewell.imports.row_report import IgnoreReason, RowIssue, RowReport, build_cell_error
@@ -14,7 +13,10 @@ from pacewell.imports.spreadsheet.cells import Cell, format_cell
 from pacewell.imports.spreadsheet.currencies import contradicts_currency
 from pacewell.imports.spreadsheet.dates import parse_date
 from pacewell.imports.spreadsheet.numbers import parse_number
-from pacewell.imports.spreadsheet.row_labels import contains_total_label, is_total_label
+from pacewell.imports.spreadsheet.row_labels import (
+    contains_total_label,
+    is_total_label,
+)
 from pacewell.imports.spreadsheet.table import Record
 from pacewell.imports.store_index import StoreIndex
 from pacewell.plans.amounts import MAX_AMOUNT, get_decimal_places, round_amount
@@ -22,6 +24,9 @@ from pacewell.plans.models import Metric, Plan
 
 StoreDay = tuple[UUID, date]
 Figures = dict[StoreDay, Decimal]
+
+# The order of a record's cells.
+STORE_INDEX, DATE_INDEX, VALUE_INDEX, PRODUCT_INDEX = range(4)
 
 
 @dataclass(frozen=True)
@@ -69,28 +74,21 @@ class SalesRowReader:
         """Return the valid figures, and account for each record in the report."""
         # A file repeats a few stores and dates on many rows.
         read_store, read_date = cache(self._read_store), cache(self._read_date)
+        last_figure = next((r for r in reversed(records) if r.cells[VALUE_INDEX] != ""), None)
         row_sums: dict[StoreDay, RowSum] = defaultdict(RowSum)
         incomplete_keys: set[StoreDay] = set()
-        itemised_keys: set[StoreDay] = set()
 
-        # A row marked as a total counts only if no other row has its store and day, so these
-        # rows are read last.
-        for record in sorted(records, key=attrgetter("has_total_label")):
+        for record in records:
             store_cell, date_cell, _, _ = record.cells
             store_id, day = read_store(store_cell), read_date(date_cell)
             if isinstance(store_id, UUID) and isinstance(day, date):
-                if not record.has_total_label:
-                    itemised_keys.add((store_id, day))
-                elif (store_id, day) in itemised_keys:
-                    self._report.ignored_counts["total"] += 1
-                    continue
                 value = self._check_shape(record) or self._read_value(record)
                 if isinstance(value, Decimal):
                     row_sums[store_id, day].add_row(record.number, value)
                 else:
                     incomplete_keys.add((store_id, day))
                     self._report.errors[record.number] = value
-            elif reason := self._find_ignore_reason(record, is_last=record is records[-1]):
+            elif reason := self._find_ignore_reason(record, is_last=record is last_figure):
                 self._report.ignored_counts[reason] += 1
             else:
                 results = (self._check_shape(record), store_id, day)
@@ -120,7 +118,7 @@ class SalesRowReader:
         if record.has_extra_cells:
             return RowIssue("extra_cells")
         # Among rows that name their product, one that names none may be a subtotal.
-        if self._reading.products and not format_cell(record.cells[-1]):
+        if self._reading.products and not format_cell(record.cells[PRODUCT_INDEX]):
             return RowIssue("missing_product")
         return None
 
@@ -147,7 +145,7 @@ class SalesRowReader:
         return day
 
     def _read_value(self, record: Record) -> Decimal | RowIssue:
-        _, _, cell, _ = record.cells
+        cell = record.cells[VALUE_INDEX]
         value = parse_number(cell, self._reading.decimal_separator or ".")
         if value is None:
             text = format_cell(cell)
@@ -166,7 +164,7 @@ class SalesRowReader:
         has_number = any(character.isdigit() for character in value_text)
         has_date = any(character.isdigit() for character in date_text)
 
-        if is_total_label(store_cell) or (record.has_total_label and not (store_text and has_date)):
+        if is_total_label(store_cell):
             return "total"
         if contains_total_label(date_cell) or (not has_date and contains_total_label(store_cell)):
             return "total"

@@ -82,7 +82,7 @@ def compare_stores(
 def _is_total_row(record: Record, row: StoreRow) -> bool:
     if is_total_label(row.name):
         return True
-    has_label = record.has_total_label or is_total_label(row.code)
+    has_label = is_total_label(record.total_label) or is_total_label(row.code)
     return has_label and not any(map(str.isalpha, row.name))
 
 

@@ -40,6 +40,24 @@ FORMS = {
         "Store,Date,Till,Units\n0012,2027-03-01,Day total,1234.5\n0012,2027-03-01,1,1000\n"
         "0012,2027-03-01,2,234.5\nL7,2027-03-15,1,20\nL7,2027-03-15,TOTAL,20\n,,Total,1254.5\n"
     ),
+    "subtotal named after its store": (
+        "Store,Name,Date,Units\n0012,Leeds,2027-03-01,1234.5\n0012,Leeds Total,2027-03-01,1234.5\n"
+        "L7,Logroño,2027-03-15,20\n,Total for Logroño,,20\n"
+    ),
+    "subtotal in the product column": (
+        "Store,Date,Product,Units\n0012,2027-03-01,Zinc,1234.5\n"
+        "0012,2027-03-07,Total Leeds,1234.5\nL7,2027-03-15,Zinc,20\n"
+    ),
+    "only all products": (
+        "Store,Date,Product,Units\n0012,2027-03-01,All products,1234.5\n"
+        "L7,2027-03-15,All products,20\n"
+    ),
+    "brand called Total": (
+        "Store,Date,Brand,Units\n0012,2027-03-01,Colgate Total,1000\n"
+        "0012,2027-03-01,Zinc,234.5\nL7,2027-03-15,Zinc,20\n"
+    ),
+    "report parameters": f"Store: All,Product: Zinc,Date range: March,Sales\n{CLEAN_FILE}",
+    "unlabelled total above a note": f"{CLEAN_FILE},,1254.5\nPrinted by Ana\n",
     "only totals": "Store,Date,Till,Units\n0012,2027-03-01,All,1234.5\nL7,2027-03-15,All,20\n",
     "running total": "Store,Date,Units MTD,Sold\n0012,2027-03-01,9,1234.5\nL7,2027-03-15,9,20\n",
     "trailing delimiters": "Store,Date,Units,Note\n0012,2027-03-01,1234.5,,\nL7,2027-03-15,20,,\n",

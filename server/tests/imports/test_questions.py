@@ -101,6 +101,19 @@ def test_value_column_in_another_currency_is_not_proposed(
     assert preview["valueColumn"] == expected
 
 
+@pytest.mark.parametrize("header", ["% of units", "Units LY", "Sales value", "Unit", "Qty ordered"])
+def test_misleading_header_is_not_proposed_for_units(manager, plan, header):
+    preview = preview_sales(manager, plan, f"Store,Date,{header}\n12,2027-03-01,5\n")
+
+    assert preview["valueColumn"] is None
+
+
+def test_product_description_is_preferred_to_its_code(manager, plan):
+    content = "Tienda;Fecha;Cód. artículo;Descripción;Uds.\n12;2027-03-01;712345;Zinc;5\n"
+
+    assert preview_sales(manager, plan, content)["productColumn"] == "Descripción"
+
+
 def test_included_products_require_a_product_column(manager, plan):
     content = "Store,Date,Line,Units\n12,2027-03-01,Zinc,5\n12,2027-03-01,Iron,7\n"
 
@@ -132,6 +145,22 @@ def test_unknown_column_is_refused(manager, plan):
     response = post_sales(manager, plan, PRODUCT_FILE, valueColumn="Packs")
 
     assert response.json()["code"] == "upload_column_invalid"
+
+
+def test_total_of_other_products_is_not_counted(manager, plan):
+    content = f"{PRODUCT_FILE}12,2027-03-02,Iron,9\n12,2027-03-02,Total,9\n"
+
+    upload_sales(manager, plan, content, includedProducts="Zinc")
+
+    assert fetch_plan(manager, plan)["actual"] == 5
+
+
+def test_product_for_all_ages_is_not_a_total(manager, plan):
+    content = "Store,Date,Product,Ages,Units\n12,2027-03-01,Zinc,All,5\n12,2027-03-01,Iron,18+,7\n"
+
+    upload_sales(manager, plan, content, includeAllProducts=True)
+
+    assert fetch_plan(manager, plan)["actual"] == 12
 
 
 def test_errors_of_other_products_are_ignored(manager, plan):

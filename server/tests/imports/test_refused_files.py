@@ -50,6 +50,7 @@ def test_formatted_empty_rows_do_not_count_towards_the_limit(manager, plan):
         (lambda: f'{HEADER}{ROW}"{ROW}{ROW}', (422, "file_unmatched_quote")),
         (lambda: f'{HEADER}"{ROW}', (422, "file_unmatched_quote")),
         (lambda: "Store,1/3/27,2/3/27,3/3/27\n12,5,6,7\n", (422, "file_dates_in_columns")),
+        (lambda: "Store,01-Mar,02-Mar,03-Mar\n12,5,6,7\n", (422, "file_dates_in_columns")),
         (lambda: "," * (MAX_LINE_LENGTH + 1), (413, "file_over_line_limit")),
         (lambda: build_long_xlsx("<c><v>5</v></c>"), (413, "file_over_row_limit")),
         (lambda: "x" * (MAX_FILE_BYTES + 1), (413, "file_over_size_limit")),

@@ -62,6 +62,14 @@ def test_unlabelled_subtotal_among_products_is_an_error(manager, plan):
     assert get_row_errors(preview_sales(manager, plan, content)) == [(3, "missing_product")]
 
 
+def test_second_table_does_not_hide_the_first(manager, plan):
+    content = f"{VALID_FILE}Store,Date,Product,Units\n12,2027-03-02,Zinc,4\n"
+
+    rows = preview_sales(manager, plan, content)["rows"]
+
+    assert (rows["acceptedCount"], rows["invalidCount"]) == (1, 1)
+
+
 def test_shift_into_a_blank_last_column_is_an_error(manager, plan):
     content = "Store,Date,Units,Notes\n12,2027-03-01,5,\n12,2027-03-02,1,234,\n"
 

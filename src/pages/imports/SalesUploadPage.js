@@ -90,7 +90,9 @@ export const SalesUploadPage = ({ route }) => {
         <ProductsCard
           products={preview.products}
           planProduct={plan.product}
-          onChange={changes => upload.setOptions({ ...options, ...changes })}
+          onChange={changes =>
+            upload.setOptions({ ...options, ...changes, productColumn: preview.productColumn })
+          }
         />
       )}
     </UploadPage>

@@ -29,20 +29,22 @@ const CODE_PAGES = [
 
 // Answers about one column's values do not carry over to another column.
 const DEPENDENT_OPTIONS = {
-  date: ['dateOrder'],
-  value: ['decimalSeparator'],
-  product: ['includedProducts', 'includeAllProducts'],
+  dateColumn: ['dateOrder'],
+  valueColumn: ['decimalSeparator'],
+  productColumn: ['includedProducts', 'includeAllProducts'],
 };
 
 /** Returns `options` with `column` in `role`. Another role that had it is proposed anew. */
 export const assignColumn = (options, role, column) => {
   const field = `${role}Column`;
-  const keptEntries = Object.entries(options).filter(
-    ([name, value]) =>
-      name !== field &&
-      !DEPENDENT_OPTIONS[role]?.includes(name) &&
-      !(name.endsWith('Column') && value === column)
+  const displacedFields = Object.keys(options).filter(
+    name => name.endsWith('Column') && options[name] === column
   );
+  const droppedNames = [field, ...displacedFields].flatMap(name => [
+    name,
+    ...(DEPENDENT_OPTIONS[name] ?? []),
+  ]);
+  const keptEntries = Object.entries(options).filter(([name]) => !droppedNames.includes(name));
   const omittedColumns = (options.omittedColumns ?? []).filter(omitted => omitted !== role);
   return column === NO_COLUMN
     ? { ...Object.fromEntries(keptEntries), omittedColumns: [...omittedColumns, role] }

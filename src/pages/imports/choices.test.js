@@ -12,6 +12,12 @@ test('another value column drops the decimal separator and keeps the date order'
   expect(options).toEqual({ dateOrder: 'day_first', valueColumn: 'Net', omittedColumns: [] });
 });
 
+test('taking the product column for another role drops the ticked products', () => {
+  const options = assignColumn({ productColumn: 'A', includedProducts: 'Zinc' }, 'store', 'A');
+
+  expect(options).toEqual({ storeColumn: 'A', omittedColumns: [] });
+});
+
 test('no column omits the role', () => {
   const options = assignColumn(
     { productColumn: 'A', includeAllProducts: true },

@@ -15,10 +15,12 @@ _STORE = (
 )
 _CODE = "code|id|no|nr|n|number|ref|codigo|cod|num|numero"
 _NAME = "name|nombre"
-_PRODUCT = "product|producto|item|article|articulo|medicine|medicamento|drug|sku|ean"
+_PRODUCT = "product|producto|item|article|articulo|medicine|medicamento|drug"
+_DESCRIPTION = "description|descripcion"
 _UNITS = "units?|qty|quantity|items|packs|volume|unidades|uds|cantidad|piezas|envases"
 _REVENUE = "revenue|turnover|importe|ingresos?|facturacion|monto"
 _COST = "cost|coste|costo"
+_MONEY_VALUE = "(sales|net|gross|retail) value|valor (de )?ventas?"
 _ANY_VALUE = "value|sales|sold|amount|total|valor|ventas?|vendidos?"
 _NOT_SALES = (
     "price|precio|pvp|stock|existencias|target|objetivo|discount|descuento|margin|margen"
@@ -26,6 +28,7 @@ _NOT_SALES = (
     "|^unit$|business unit|measure|per pack|on hand|ordered|purchased|received|compras|compradas"
     "|[wmy]td|to date|cumulative|acumulad[oa]s?|ly|py|last year|previous|prior|anterior"
     "|forecast|budget|presupuesto|variance|growth|000s?|thousands|miles"
+    "|percent|share|average|avg|promedio"
 )
 
 
@@ -37,17 +40,17 @@ def _build_sales_rules(value_words: str, other_metric_words: str) -> list[tuple[
         (None, other_metric_words),
         ("value", f"^({value_words})$"),
         ("value", value_words),
-        ("product", f"^({_PRODUCT})( name)?$"),
-        ("product", _PRODUCT),
+        ("product", f"^({_PRODUCT})( ({_NAME}|{_DESCRIPTION}))?$"),
+        ("product", f"^({_DESCRIPTION})$|^({_NAME}|{_DESCRIPTION}) .*({_PRODUCT})"),
+        ("product", f"{_PRODUCT}|sku|ean"),
         ("store", f"({_STORE}).* ({_CODE})|({_CODE}) .*({_STORE})|external code"),
         ("store", _STORE),
         ("store", f"^({_CODE})$"),
-        ("product", "^(description|descripcion)$"),
         ("value", _ANY_VALUE),
     ]
 
 
-UNITS_RULES: HeaderRules = _build_sales_rules(_UNITS, f"{_REVENUE}|{_COST}")
+UNITS_RULES: HeaderRules = _build_sales_rules(_UNITS, f"{_REVENUE}|{_COST}|{_MONEY_VALUE}")
 REVENUE_RULES: HeaderRules = [*_build_sales_rules(_REVENUE, _UNITS), ("value", _COST)]
 STORE_RULES: HeaderRules = [
     (None, "post|postal|zip|phone|telefono|mail|email|correo|manager|contact|contacto|chain"),
@@ -76,5 +79,5 @@ def match_headers(headers: Sequence[str], rules: HeaderRules) -> dict[str, dict[
 
 def _normalise_header(header: str) -> str:
     """Turn `storeCode`, `STORE_CODE` or `Store code:` into `store code`."""
-    spaced = re.sub(r"(?<=[a-z])(?=[A-Z])", " ", remove_accents(header))
+    spaced = re.sub(r"(?<=[a-z])(?=[A-Z])", " ", remove_accents(header).replace("%", " percent "))
     return " ".join(re.findall(r"[a-z0-9]+", spaced.lower()))

@@ -11,7 +11,7 @@ _TOTAL_LABEL = re.compile(
     r"|all(?: products| items)?|todos(?: los productos)?)[\s*:]*",
     re.IGNORECASE,
 )
-_SUBTOTAL_LABEL = re.compile(rf"\b{_TOTAL_WORD}\b", re.IGNORECASE)
+_SUBTOTAL_LABEL = re.compile(rf"\b{_TOTAL_WORD}\b(?: (?:for|of|del?)\b)?", re.IGNORECASE)
 _RETURN_LABEL = re.compile(
     r"\s*(?:return(?:s|ed)?|refund(?:s|ed)?|credit note|devoluci[oó]n(?:es)?)\s*", re.IGNORECASE
 )
@@ -22,8 +22,14 @@ def is_total_label(cell: Cell) -> bool:
 
 
 def contains_total_label(cell: Cell) -> bool:
-    """Also accept a subtotal's label, such as "Leeds total"."""
-    return isinstance(cell, str) and _SUBTOTAL_LABEL.search(cell) is not None
+    """Also accept a label such as "Leeds total", and so a product such as "Colgate Total"."""
+    return isinstance(cell, str) and bool(_SUBTOTAL_LABEL.search(cell) or is_total_label(cell))
+
+
+def extract_total_subject(label: str) -> str:
+    """Return "Leeds" for "Leeds total" or "Total for Leeds", and "" for a label of no total."""
+    subject, match_count = _SUBTOTAL_LABEL.subn("", label, count=1)
+    return subject.strip(" :-*") if match_count else ""
 
 
 def is_return_label(cell: Cell) -> bool:

@@ -24,7 +24,7 @@ from pacewell.imports.spreadsheet.file_errors import (
 )
 from pacewell.imports.spreadsheet.headers import HeaderRules, match_headers
 from pacewell.imports.spreadsheet.numbers import parse_number
-from pacewell.imports.spreadsheet.row_labels import is_return_label, is_total_label
+from pacewell.imports.spreadsheet.row_labels import contains_total_label, is_return_label
 from pacewell.imports.spreadsheet.xlsx_file import open_xlsx
 
 _SAMPLE_ROW_COUNT = 100
@@ -40,8 +40,8 @@ class Record(NamedTuple):
 
     number: int
     cells: tuple[Cell, ...]
-    # Whether a cell that was not requested marks the row.
-    has_total_label: bool
+    # From the cells that were not requested. `total_label` is blank if none mentions a total.
+    total_label: Cell
     has_return_label: bool
     # An unquoted delimiter inside a CSV value shifts the cells after it.
     has_extra_cells: bool
@@ -90,17 +90,18 @@ class Table:
             yield Record(
                 number,
                 cells,
-                any(map(is_total_label, other_cells)),
+                next(filter(contains_total_label, other_cells), ""),
                 any(map(is_return_label, other_cells)),
                 can_shift and (len(row) > max_length or any(row[width:])),
             )
 
     def has_dates_as_headers(self) -> bool:
-        """Return whether the first row is mostly dates, as in a table with a column per day."""
-        if self.has_header:
-            return False
-        cells = list(filter(None, self.sample_rows[0]))
-        return sum(map(_is_date, cells)) > max(2, len(cells) / 2)
+        """Return whether half of the first row is dates, as in a table with a column per day."""
+        first_row = self.column_names if self.has_header else self.sample_rows[0]
+        texts = list(filter(None, map(format_cell, first_row)))
+        # Such headers often omit the year: "01-Mar".
+        date_count = sum(_is_date(text) or _is_date(f"{text} 2000") for text in texts)
+        return date_count >= max(3, len(texts) / 2)
 
 
 def find_tables(content: bytes, code_page: CodePage, rules: HeaderRules) -> list[Table]:
@@ -139,7 +140,7 @@ def _find_table(sheet: Sheet, rules: HeaderRules) -> Table | None:
     if not any(filled_counts):
         return None
 
-    role_counts = [0 if _has_figure(row) else len(match_headers(row, rules)) for row in texts]
+    role_counts = [_count_roles(row, rules) for row in texts]
     role_count = max(role_counts)
     if role_count >= 2:
         start_index = role_counts.index(role_count)
@@ -159,6 +160,15 @@ def _find_table(sheet: Sheet, rules: HeaderRules) -> Table | None:
         score=(role_count, filled_counts[start_index]),
         sample_rows=[row for row in rows[start_index + has_header :] if any(row)],
     )
+
+
+def _count_roles(row: list[str], rules: HeaderRules) -> int:
+    if _has_figure(row):
+        return 0
+    # "Store: All" is one of a report's parameters, not a header.
+    roles = match_headers([cell for cell in row if ": " not in cell], rules).keys()
+    # A later header with the optional product must not turn the rows above it into titles.
+    return len(roles - {"product"})
 
 
 def _has_figure(row: list[str]) -> bool:
