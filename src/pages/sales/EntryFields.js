@@ -1,7 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { salesApi } from '../../api/salesApi';
 import { useFormat, useToday } from '../../hooks/useFormat';
@@ -9,7 +8,6 @@ import { useResource } from '../../hooks/useResource';
 import { sumValues } from '../../utilities/amounts';
 import { addDays } from '../../utilities/dates';
 import { isDateInPeriod } from '../../utilities/plans';
-import { Chip, ChipGroup } from '../../widgets/Chip';
 import { AmountField } from '../../widgets/form/AmountField';
 import { DateField } from '../../widgets/form/DateField';
 import { filterByWriteStatus, useQueuedEntries } from './useQueuedEntries';
@@ -19,9 +17,9 @@ export const EntryDateField = ({ plan }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { setValue } = useFormContext();
-  const selectedDate = useWatch({ name: 'date' });
-  const shortcutDates = [today, addDays(today, -1)].filter(date => isDateInPeriod(date, plan));
+  const shortcuts = [today, addDays(today, -1)]
+    .filter(date => isDateInPeriod(date, plan))
+    .map(date => ({ date, label: format.day(date) }));
 
   const validate = date =>
     isDateInPeriod(date, plan) ||
@@ -31,19 +29,12 @@ export const EntryDateField = ({ plan }) => {
     });
 
   return (
-    <View>
-      <DateField name="date" label={t('sales.entry.date')} rules={{ validate }} />
-      <ChipGroup>
-        {shortcutDates.map(date => (
-          <Chip
-            key={date}
-            label={format.day(date)}
-            isSelected={date === selectedDate}
-            onPress={() => setValue('date', date, { shouldValidate: true })}
-          />
-        ))}
-      </ChipGroup>
-    </View>
+    <DateField
+      name="date"
+      label={t('sales.entry.date')}
+      rules={{ validate }}
+      shortcuts={shortcuts}
+    />
   );
 };
 

@@ -1,6 +1,5 @@
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useToday } from '../../hooks/useFormat';
 import { useContactOptions } from '../../hooks/useOptions';
@@ -38,26 +37,17 @@ const TypeField = () => {
 const DueDateField = () => {
   const { t } = useTranslation();
   const today = useToday();
-  const { setValue } = useFormContext();
   const dueDate = useWatch({ name: 'dueDate' });
   return (
-    <View>
-      <DateField
-        name="dueDate"
-        label={t('tasks.dueDate')}
-        hint={dueDate < today && t('tasks.form.pastDueDate')}
-      />
-      <ChipGroup>
-        {Object.entries(DUE_DATE_SHORTCUTS).map(([name, dayCount]) => (
-          <Chip
-            key={name}
-            label={t(`tasks.form.dueShortcuts.${name}`)}
-            isSelected={dueDate === addDays(today, dayCount)}
-            onPress={() => setValue('dueDate', addDays(today, dayCount), { shouldDirty: true })}
-          />
-        ))}
-      </ChipGroup>
-    </View>
+    <DateField
+      name="dueDate"
+      label={t('tasks.dueDate')}
+      hint={dueDate < today && t('tasks.form.pastDueDate')}
+      shortcuts={Object.entries(DUE_DATE_SHORTCUTS).map(([name, dayCount]) => ({
+        date: addDays(today, dayCount),
+        label: t(`tasks.form.dueShortcuts.${name}`),
+      }))}
+    />
   );
 };
 
