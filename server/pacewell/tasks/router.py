@@ -2,7 +2,7 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from pacewell.auth.dependencies import CurrentCaller
 from pacewell.database import DatabaseSession
@@ -54,8 +54,13 @@ def update_task(
     return service.update_task(session, caller, id, body)
 
 
-@router.post("/{id}/status")
+@router.post(
+    "/{id}/status",
+    response_model=TaskDetail,
+    responses={204: {"description": "A replay, for a task that has left the caller's scope"}},
+)
 def change_task_status(
     session: DatabaseSession, caller: CurrentCaller, id: UUID, body: TaskStatusChange
-) -> TaskDetail:
-    return status_service.change_task_status(session, caller, id, body)
+) -> TaskDetail | Response:
+    task = status_service.change_task_status(session, caller, id, body)
+    return task or Response(status_code=HTTPStatus.NO_CONTENT)

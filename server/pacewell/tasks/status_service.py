@@ -14,17 +14,17 @@ from pacewell.errors import ConflictError, ForbiddenError, IdReusedError, RuleVi
 from pacewell.tasks.models import Task, TaskEvent, TaskStatus
 from pacewell.tasks.queries import read_task, read_task_detail
 from pacewell.tasks.schemas import TaskDetail, TaskStatusChange
-from pacewell.tasks.scope import lock_task
+from pacewell.tasks.scope import lock_task, select_tasks
 from pacewell.tasks.service import publish_task_change
 from pacewell.tasks.state_machine import TRANSITIONS
 
 
 def change_task_status(
     session: Session, caller: Caller, task_id: UUID, body: TaskStatusChange
-) -> TaskDetail:
-    task = lock_task(session, caller, task_id)
+) -> TaskDetail | None:
+    """Apply `body`. A replay changes nothing, and returns None if the task is now out of scope."""
     event_fields = {
-        "task_id": task.id,
+        "task_id": task_id,
         "actor_uid": caller.member_id,
         "status": body.status,
         "reason": body.reason or None,
@@ -32,8 +32,10 @@ def change_task_status(
         "attachment_ids": body.attachment_ids,
     }
     if _is_replay(session, body.event_id, event_fields):
-        return read_task_detail(session, caller, task.id)
+        is_in_scope = session.scalar(select_tasks(caller).where(Task.id == task_id)) is not None
+        return read_task_detail(session, caller, task_id) if is_in_scope else None
 
+    task = lock_task(session, caller, task_id)
     _require_current_state(session, task, body)
     allowed_transitions = read_task(session, caller, task.id).allowed_transitions
     if body.status not in allowed_transitions.get(task.status, []):

@@ -150,6 +150,21 @@ def test_replay_after_the_task_moved_on_has_no_second_effect(add_task, employee,
     assert get_event_values(employee, task, "status") == ["submitted", "approved"]
 
 
+def test_replay_after_the_task_left_the_senders_scope_succeeds_without_data(
+    session, add_task, employee, rep
+):
+    task = add_task()
+    event_id = str(uuid4())
+    post_status(employee, task, "in_progress", eventId=event_id)
+    task.assignee_uid = rep.member.id
+    employee.member.store_ids = []
+    session.commit()
+
+    response = post_status(employee, task, "in_progress", eventId=event_id)
+
+    assert (response.status_code, response.content) == (204, b"")
+
+
 def test_event_id_of_another_write_is_refused(add_task, employee):
     event_id = str(uuid4())
     post_status(employee, add_task(), "in_progress", eventId=event_id)
