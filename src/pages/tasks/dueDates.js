@@ -15,22 +15,19 @@ export const getDueSection = (task, today) => {
   const dayCount = countDaysBetween(today, task.dueDate);
   if (dayCount < 0) return 'overdue';
   if (dayCount === 0) return 'today';
-  return dayCount < WEEK_DAY_COUNT ? 'week' : 'later';
+  return dayCount <= WEEK_DAY_COUNT ? 'week' : 'later';
 };
 
 /** "2 days overdue", "Due tomorrow", "Due Saturday", "Due 7 Mar" */
 export const describeDueDate = (task, { today, t, format }) => {
   const dayCount = countDaysBetween(today, task.dueDate);
-  switch (getDueSection(task, today)) {
-    case 'overdue':
-      return t('tasks.due.overdue', { count: -dayCount, amount: format.number(-dayCount) });
-    case 'today':
-      return t('tasks.due.today');
-    case 'week':
-      return dayCount === 1
-        ? t('tasks.due.tomorrow')
-        : t('tasks.due.date', { date: format.date(task.dueDate, 'weekdayOnly') });
-    default:
-      return t('tasks.due.date', { date: format.date(task.dueDate) });
+  if (isTaskDone(task) || dayCount >= WEEK_DAY_COUNT) {
+    return t('tasks.due.date', { date: format.date(task.dueDate) });
   }
+  if (dayCount < 0) {
+    return t('tasks.due.overdue', { count: -dayCount, amount: format.number(-dayCount) });
+  }
+  if (dayCount === 0) return t('tasks.due.today');
+  if (dayCount === 1) return t('tasks.due.tomorrow');
+  return t('tasks.due.date', { date: format.date(task.dueDate, 'weekdayOnly') });
 };

@@ -1,7 +1,7 @@
 import { createFormatter } from '../../localization/formatter';
 import { i18n } from '../../localization/i18n';
 import { getDateInZone } from '../../utilities/dates';
-import { describeDueDate, isTaskOverdue } from './dueDates';
+import { describeDueDate, getDueSection, isTaskOverdue } from './dueDates';
 
 test.each([
   ['Asia/Tashkent', '2027-03-31T21:30Z', true],
@@ -27,4 +27,13 @@ test.each([
   const t = i18n.getFixedT('en');
 
   expect(describeDueDate({ status, dueDate }, { today, t, format })).toBe(expected);
+});
+
+test.each([
+  ['2027-03-17', 'overdue'],
+  ['2027-03-18', 'today'],
+  ['2027-03-25', 'week'],
+  ['2027-03-26', 'later'],
+])('on 18 March, an open task due %s is listed under "%s"', (dueDate, expected) => {
+  expect(getDueSection({ status: 'new', dueDate }, '2027-03-18')).toBe(expected);
 });
