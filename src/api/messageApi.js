@@ -1,6 +1,10 @@
+import { mergeLatestMessages } from '../utilities/messages';
 import { api, buildListTag, definePagedList } from './api';
+import { sendRequest } from './sendRequest';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
+
+const MESSAGES_URL = '/conversations/{id}/messages';
 
 // A conversation takes its title, and its readers, from a task or a member.
 const LIST_TAGS = ['conversation', 'task', 'member'].map(buildListTag);
@@ -27,8 +31,10 @@ export const messageApi = api.injectEndpoints({
       query: id => ({ url: '/conversations/{id}', path: { id } }),
       providesTags: provideConversationTags,
     }),
-    listMessages: definePagedList(build, {
-      query: id => ({ url: '/conversations/{id}/messages', path: { id } }),
+    // Not a paged list, which would refetch every loaded page for each new message.
+    listMessages: build.query({
+      query: id => ({ url: MESSAGES_URL, path: { id } }),
+      merge: mergeLatestMessages,
       providesTags: provideConversationTags,
     }),
     openDirectConversation: build.mutation({
@@ -50,3 +56,16 @@ export const messageApi = api.injectEndpoints({
 });
 
 export const { useMarkConversationReadMutation, useOpenDirectConversationMutation } = messageApi;
+
+/** Appends the page at `cursor` to `listMessages`. Rejects with an ApiError. */
+export const loadEarlierMessages = (id, cursor) => async dispatch => {
+  const request = { url: MESSAGES_URL, path: { id }, query: { cursor } };
+  const { data: page, error } = await dispatch(sendRequest(request));
+  if (error) throw error;
+  dispatch(
+    messageApi.util.updateQueryData('listMessages', id, loaded =>
+      // A refetch can replace the loaded messages while the request runs.
+      loaded.nextCursor === cursor ? { ...page, items: [...loaded.items, ...page.items] } : loaded
+    )
+  );
+};

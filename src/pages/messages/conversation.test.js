@@ -17,6 +17,8 @@ import {
   setConnected,
 } from '../../../test/renderApp';
 
+const SIXTY_TEXTS = Array.from({ length: 60 }, (_, index) => `Message ${index}`);
+
 const startConversation = async (receivedTexts = ['Good morning']) => {
   const workspace = await createConversationWorkspace();
   const { db, conversation, peer } = workspace;
@@ -28,6 +30,14 @@ const startConversation = async (receivedTexts = ['Good morning']) => {
 
 const getSentTexts = ({ db, user }) =>
   db.messages.filter(({ senderUid }) => senderUid === user.membership.uid).map(({ text }) => text);
+
+const waitForMessageCount = count =>
+  waitFor(() => expect(screen.getByTestId('message-list').props.data).toHaveLength(count));
+
+const scrollToOldestMessage = async () => {
+  const list = await screen.findByTestId('message-list');
+  await act(async () => fireEvent(list, 'endReached'));
+};
 
 test('a sent message appears once and empties the composer', async () => {
   await startConversation();
@@ -157,13 +167,24 @@ test('each day has one separator', async () => {
 });
 
 test('scrolling to the oldest loaded message loads the page before it', async () => {
-  await startConversation(Array.from({ length: 60 }, (_, index) => `Message ${index}`));
-  const list = await screen.findByTestId('message-list');
-  expect(list.props.data).toHaveLength(50);
+  await startConversation(SIXTY_TEXTS);
+  await waitForMessageCount(50);
 
-  await act(async () => fireEvent(list, 'endReached'));
+  await scrollToOldestMessage();
 
-  await waitFor(() => expect(screen.getByTestId('message-list').props.data).toHaveLength(60));
+  await waitForMessageCount(60);
+});
+
+test('a new message keeps the earlier pages without refetching them', async () => {
+  const { api } = await startConversation(SIXTY_TEXTS);
+  await scrollToOldestMessage();
+  await waitForMessageCount(60);
+
+  await sendText('On my way');
+
+  await screen.findByText('Sent');
+  await waitForMessageCount(61);
+  expect(api.getCalls('listMessages').filter(({ query }) => query.cursor)).toHaveLength(1);
 });
 
 test('a conversation with someone who has left has no composer', async () => {
