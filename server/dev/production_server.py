@@ -59,9 +59,9 @@ class ProductionServer:
             return client.post("/auth/verify", json=body).raise_for_status().json()["token"]
 
     @contextmanager
-    def open_socket(self, token: str) -> Iterator[ClientConnection]:
+    def open_socket(self, token: str, **options: bool) -> Iterator[ClientConnection]:
         with connect(self.events_url, ssl=self.tls_context, proxy=None) as socket:
-            socket.send(json.dumps({"token": token}))
+            socket.send(json.dumps({"token": token, **options}))
             yield socket
 
     def read_log(self) -> str:

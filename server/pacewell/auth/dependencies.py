@@ -10,6 +10,7 @@ from pacewell.auth.sessions import Identity, authenticate_token
 from pacewell.database import DatabaseSession
 from pacewell.dependencies import AppSettings
 from pacewell.errors import ForbiddenError, UnauthorizedError
+from pacewell.events.changes import set_change_origin
 from pacewell.members.models import User
 
 bearer_scheme = HTTPBearer(auto_error=False)
@@ -23,7 +24,9 @@ def get_identity(
     """Require a valid token."""
     if credentials is None:
         raise UnauthorizedError
-    return authenticate_token(session, settings, credentials.credentials)
+    identity = authenticate_token(session, settings, credentials.credentials)
+    set_change_origin(session, identity.session_id)
+    return identity
 
 
 CurrentIdentity = Annotated[Identity, Depends(get_identity)]

@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 CHANNEL = "pacewell_changes"
+ORIGIN_KEY = "change_origin"
 
 Resource = Literal[
     "session", "organisation", "member", "invite", "chain", "store", "plan", "task", "conversation"
@@ -25,8 +26,16 @@ class Change(BaseModel, frozen=True):
     # A task's current and previous assignee, or the members of a direct conversation.
     member_ids: tuple[UUID, ...] = ()
     is_draft: bool = False
+    # The sign-in session whose request made the change. None for a scheduled job.
+    origin_session_id: UUID | None = None
+
+
+def set_change_origin(session: Session, auth_session_id: UUID) -> None:
+    """Attribute the changes that `session` publishes to the sign-in session `auth_session_id`."""
+    session.info[ORIGIN_KEY] = auth_session_id
 
 
 def publish_change(session: Session, change: Change) -> None:
     """Deliver `change` when the transaction commits. PostgreSQL merges identical changes."""
+    change = change.model_copy(update={"origin_session_id": session.info.get(ORIGIN_KEY)})
     session.execute(select(func.pg_notify(CHANNEL, change.model_dump_json(exclude_defaults=True))))

@@ -20,17 +20,18 @@ class Subscription:
     It collects no change until the reload ends, so none passes an outdated scope.
     """
 
-    def __init__(self, session_id: UUID) -> None:
+    def __init__(self, session_id: UUID, *, exclude_own_changes: bool = False) -> None:
         self.caller: Caller | None = None
         self.is_stale = False
         self.has_updates = asyncio.Event()
         self._session_id = session_id
+        self._exclude_own_changes = exclude_own_changes
         self._pending_changes: set[tuple[Resource, UUID]] = set()
 
     def add_change(self, change: Change) -> None:
         if self._affects_access(change):
             self.mark_stale()
-        elif self.caller and not self.is_stale and is_change_visible(self.caller, change):
+        elif not self.is_stale and self._is_announced(change):
             self._pending_changes.add((change.resource, change.id))
             self.has_updates.set()
             if len(self._pending_changes) > MAX_PENDING_CHANGE_COUNT:
@@ -50,6 +51,11 @@ class Subscription:
         self._pending_changes.clear()
         return changes
 
+    def _is_announced(self, change: Change) -> bool:
+        if self._exclude_own_changes and change.origin_session_id == self._session_id:
+            return False
+        return self.caller is not None and is_change_visible(self.caller, change)
+
     def _affects_access(self, change: Change) -> bool:
         if change.resource == "member":
             # While the caller loads, any member's change may be theirs.
@@ -62,11 +68,10 @@ class EventHub:
         self._subscriptions: set[Subscription] = set()
 
     @contextmanager
-    def open_subscription(self, session_id: UUID) -> Iterator[Subscription]:
-        subscription = Subscription(session_id)
+    def register_subscription(self, subscription: Subscription) -> Iterator[None]:
         self._subscriptions.add(subscription)
         try:
-            yield subscription
+            yield
         finally:
             self._subscriptions.remove(subscription)
 

@@ -8,13 +8,14 @@ from functools import partial
 import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
-from pydantic import BaseModel, ValidationError
+from pydantic import BaseModel, Field, ValidationError
 from sqlalchemy.exc import OperationalError
 from starlette.datastructures import State
 
 from pacewell.auth.caller import Caller, build_caller
 from pacewell.auth.sessions import authenticate_token, decode_session_id
 from pacewell.errors import ForbiddenError, UnauthorizedError
+from pacewell.events.hub import Subscription
 from pacewell.events.stream import generate_messages
 
 TOKEN_TIMEOUT_SECONDS = 5
@@ -41,15 +42,16 @@ CLOSE_CODES: dict[type[Exception], CloseCode] = {
 
 class TokenMessage(BaseModel):
     token: str
+    exclude_own_changes: bool = Field(default=False, alias="excludeOwnChanges")
 
 
 @router.websocket("/events")
 async def stream_events(websocket: WebSocket) -> None:
     await websocket.accept()
     async with _close_on_error(websocket):
-        token = await _receive_token(websocket)
+        token_message = await _receive_token(websocket)
         async with anyio.create_task_group() as task_group:
-            task_group.start_soon(_send_messages, websocket, token)
+            task_group.start_soon(_send_messages, websocket, token_message)
             await _wait_for_disconnect(websocket)
             task_group.cancel_scope.cancel()
 
@@ -63,12 +65,12 @@ async def _close_on_error(websocket: WebSocket) -> AsyncIterator[None]:
             await websocket.close(CLOSE_CODES[type(error)])
 
 
-async def _receive_token(websocket: WebSocket) -> str:
+async def _receive_token(websocket: WebSocket) -> TokenMessage:
     with anyio.fail_after(TOKEN_TIMEOUT_SECONDS):
         message = await websocket.receive()
     if message["type"] == "websocket.disconnect":
         raise WebSocketDisconnect
-    return TokenMessage.model_validate_json(message.get("text") or "").token
+    return TokenMessage.model_validate_json(message.get("text") or "")
 
 
 async def _wait_for_disconnect(websocket: WebSocket) -> None:
@@ -76,13 +78,16 @@ async def _wait_for_disconnect(websocket: WebSocket) -> None:
         pass
 
 
-async def _send_messages(websocket: WebSocket, token: str) -> None:
+async def _send_messages(websocket: WebSocket, token_message: TokenMessage) -> None:
     state = websocket.app.state
-    load_caller = partial(_load_caller, state, token)
+    load_caller = partial(_load_caller, state, token_message.token)
     async with _close_on_error(websocket):
-        # Subscribed before the caller loads, so that a revocation in between is not missed.
-        session_id = decode_session_id(state.settings, token)
-        with state.event_hub.open_subscription(session_id) as subscription:
+        subscription = Subscription(
+            decode_session_id(state.settings, token_message.token),
+            exclude_own_changes=token_message.exclude_own_changes,
+        )
+        # Registered before the caller loads, so that a revocation in between is not missed.
+        with state.event_hub.register_subscription(subscription):
             async for message in generate_messages(subscription, load_caller):
                 await websocket.send_json(message)
 

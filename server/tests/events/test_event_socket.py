@@ -19,8 +19,8 @@ def open_socket(server):
     """Return a function that opens a ready socket on `server` for a token."""
     with ExitStack() as sockets:
 
-        def open_ready_socket(token):
-            socket = sockets.enter_context(server.open_socket(token))
+        def open_ready_socket(token, **options):
+            socket = sockets.enter_context(server.open_socket(token, **options))
             assert receive_message(socket) == {"type": "ready"}
             return socket
 
@@ -64,6 +64,19 @@ def test_change_through_one_process_reaches_a_socket_on_another(
     second_server_manager.patch(f"/chains/{chain.id}", json={"name": "North Star"})
 
     assert receive_changes(socket) == [("chain", str(chain.id))]
+
+
+def test_socket_can_exclude_the_changes_of_its_own_session(
+    open_socket, server, second_server_manager, session, organisation, chain, other_chain
+):
+    token = server.sign_in(create_member(session, organisation, Role.MANAGER).user.email)
+    socket = open_socket(token, excludeOwnChanges=True)
+
+    with server.create_client(token) as client:
+        client.patch(f"/chains/{chain.id}", json={"name": "North Star"}).raise_for_status()
+    second_server_manager.patch(f"/chains/{other_chain.id}", json={"name": "South Star"})
+
+    assert receive_changes(socket) == [("chain", str(other_chain.id))]
 
 
 def test_change_never_reaches_a_socket_of_another_chain(
