@@ -8,8 +8,8 @@ const upload = (request, { body, signal, onProgress }) =>
     if (!isForm) xhr.setRequestHeader('Content-Type', 'application/json');
     xhr.upload.onprogress = ({ loaded, total }) => onProgress(total ? loaded / total : 0);
     xhr.onload = () => resolve(new Response(xhr.responseText, { status: xhr.status }));
-    xhr.onerror = () => reject(new TypeError(`Upload to ${request.url} failed`));
-    xhr.onabort = xhr.onerror;
+    // Fires after every outcome, including the operating system's own timeout.
+    xhr.onloadend = () => reject(new TypeError(`Upload to ${request.url} failed`));
     signal.addEventListener('abort', () => xhr.abort());
     xhr.send(isForm ? body : JSON.stringify(body));
   });
