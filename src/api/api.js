@@ -12,6 +12,8 @@ export const api = createApi({
   baseQuery: (request, { dispatch }) => dispatch(sendRequest(request)),
   tagTypes: TAG_TYPES,
   refetchOnMountOrArgChange: 5,
+  // The default holds back every refetch while any request, such as an upload, is running.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 
@@ -24,7 +26,7 @@ export const buildChangeTags = (type, id) => [{ type, id }, buildListTag(type)];
 /** Refetches the open queries that provide `tags`, and resolves when they have settled. */
 export const refetchQueries = tags => async dispatch => {
   dispatch(api.util.invalidateTags(tags));
-  // An invalidation waits for the running queries, so the second round is its own refetch.
+  // A query that was already running is refetched after it settles, in the second round.
   await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
   await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
 };

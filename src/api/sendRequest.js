@@ -1,4 +1,4 @@
-import { serverReached, serverUnreachable } from '../reducers/connectionReducer';
+import { requestSucceeded, serverReached, serverUnreachable } from '../reducers/connectionReducer';
 import { accessDenied, sessionExpired } from '../reducers/sessionReducer';
 
 export const isAccessError = error => error?.status === 403 || error?.status === 404;
@@ -17,8 +17,10 @@ export const sendRequest =
     if (getState().session.generation !== generation) {
       return { error: { status: 0, code: 'session_changed' } };
     }
-    dispatch(result.error?.status === 0 ? serverUnreachable() : serverReached(Date.now()));
+    if (!result.error) dispatch(requestSucceeded(Date.now()));
+    else dispatch(result.error.status === 0 ? serverUnreachable() : serverReached());
     if (token && result.error?.status === 401) dispatch(sessionExpired());
-    if (token && isAccessError(result.error)) dispatch(accessDenied());
+    // The reaction is a `GET /me`, whose own refusal must not trigger another.
+    if (token && isAccessError(result.error) && request.url !== '/me') dispatch(accessDenied());
     return result;
   };

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { isAccessError } from '../api/sendRequest';
+import { selectCachedResponse } from '../selectors/responseCache';
 import { getCacheKey } from '../sync/responseCache';
 
 /**
@@ -15,10 +16,13 @@ import { getCacheKey } from '../sync/responseCache';
  */
 
 const useCachedResult = (endpoint, args, result) => {
-  const cacheKey = args !== skipToken && getCacheKey(endpoint, args);
-  const cached = useSelector(state =>
-    result.currentData === undefined ? state.responseCache[cacheKey] : undefined
-  );
+  const needsCache = args !== skipToken && result.currentData === undefined;
+  const query = needsCache && {
+    cacheKey: getCacheKey(endpoint, args),
+    endpointName: endpoint.name,
+    args,
+  };
+  const cached = useSelector(state => (query ? selectCachedResponse(state, query) : undefined));
   const isDenied = isAccessError(result.error);
 
   return {

@@ -1,10 +1,15 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { isCacheReset } from './sessionReducer';
+
 const connectionSlice = createSlice({
   name: 'connection',
   initialState: { isOnline: true, lastSyncedAt: null },
   reducers: {
-    serverReached: (_state, { payload }) => ({ isOnline: true, lastSyncedAt: payload }),
+    requestSucceeded: (_state, { payload }) => ({ isOnline: true, lastSyncedAt: payload }),
+    serverReached: state => {
+      state.isOnline = true;
+    },
     serverUnreachable: state => {
       state.isOnline = false;
     },
@@ -12,7 +17,12 @@ const connectionSlice = createSlice({
       state.lastSyncedAt = payload;
     },
   },
+  extraReducers: builder =>
+    builder.addMatcher(isCacheReset, state => {
+      state.lastSyncedAt = null;
+    }),
 });
 
 export const connectionReducer = connectionSlice.reducer;
-export const { lastSyncRestored, serverReached, serverUnreachable } = connectionSlice.actions;
+export const { lastSyncRestored, requestSucceeded, serverReached, serverUnreachable } =
+  connectionSlice.actions;

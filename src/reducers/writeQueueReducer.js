@@ -26,6 +26,11 @@ const writeQueueSlice = createSlice({
         (first, second) => first.sequence - second.sequence
       );
     },
+    writeSent: (state, { payload: id }) => {
+      // Sign-out can have removed the write.
+      const write = state.writes.find(item => item.id === id);
+      if (write) write.status = 'sent';
+    },
     writesRemoved: (state, { payload: ids }) => {
       state.writes = state.writes.filter(({ id }) => !ids.includes(id));
     },
@@ -41,4 +46,4 @@ const writeQueueSlice = createSlice({
 });
 
 export const writeQueueReducer = writeQueueSlice.reducer;
-export const { uploadProgressed, writesRemoved, writesSaved } = writeQueueSlice.actions;
+export const { uploadProgressed, writeSent, writesRemoved, writesSaved } = writeQueueSlice.actions;

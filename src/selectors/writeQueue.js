@@ -11,6 +11,10 @@ export const selectFailedWrites = createSelector(selectWrites, writes =>
   writes.filter(({ status }) => status === 'failed')
 );
 
+export const selectSentWrites = createSelector(selectWrites, writes =>
+  writes.filter(({ status }) => status === 'sent')
+);
+
 export const selectUnsentWrites = createSelector(selectWrites, writes =>
   writes.filter(({ status }) => status !== 'sent')
 );

@@ -14,18 +14,24 @@ export const createEventSocket = ({ openSocket, onMessage, onClose }) => {
   const reconnectTimer = createBackoffTimer();
   let socket = null;
   let silenceTimer;
+  let connection = Promise.resolve();
+  let settleConnection;
 
   const closeSocket = () => {
     clearTimeout(silenceTimer);
     if (!socket) return;
+    settleConnection();
     Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
     socket.close();
     socket = null;
   };
 
-  /** Connects with `token`, unless a connection exists. */
+  /** Connects with `token`, unless a connection exists. Resolves at its first message or close. */
   const connect = token => {
-    if (socket) return;
+    if (socket) return connection;
+    connection = new Promise(resolve => {
+      settleConnection = resolve;
+    });
 
     const handleClose = event => {
       closeSocket();
@@ -38,14 +44,17 @@ export const createEventSocket = ({ openSocket, onMessage, onClose }) => {
     };
 
     socket = openSocket();
-    socket.onopen = () => socket.send(JSON.stringify({ token }));
+    // The app refetches after its own writes, with or without the socket.
+    socket.onopen = () => socket.send(JSON.stringify({ token, excludeOwnChanges: true }));
     socket.onclose = handleClose;
     socket.onmessage = ({ data }) => {
       reconnectTimer.reset();
       restartSilenceTimer();
       onMessage(JSON.parse(data));
+      settleConnection();
     };
     restartSilenceTimer();
+    return connection;
   };
 
   const disconnect = () => {

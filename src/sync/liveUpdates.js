@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { refreshProfile } from '../actions/sessionActions';
 import { api, buildChangeTags, TAG_TYPES } from '../api/api';
 import { selectMembership } from '../selectors/session';
@@ -24,28 +26,26 @@ const applyChanges = changes => (dispatch, getState) => {
   dispatch(api.util.invalidateTags(changes.flatMap(getChangeTags)));
 };
 
-const handleMessage = message => dispatch => {
-  if (message.type === 'changes') dispatch(applyChanges(message.changes));
-  // Both follow a time in which changes may have been missed.
-  if (message.type === 'ready' || message.type === 'refetch') {
-    dispatch(refreshProfile());
-    dispatch(api.util.invalidateTags(TAG_TYPES));
-  }
-};
-
-/** Refetches what other users change. Returns `{connect, disconnect}`. */
+/**
+ * Refetches what other users change. Returns `{connect, disconnect}`.
+ * Calls `onMissedChanges` after a time in which changes were not announced.
+ */
 export const createLiveUpdates =
-  () =>
+  ({ onMissedChanges }) =>
   (dispatch, getState, { openEventSocket }) => {
     const socket = createEventSocket({
       openSocket: openEventSocket,
-      onMessage: message => dispatch(handleMessage(message)),
+      onMessage: ({ type, changes }) => {
+        if (type === 'changes') dispatch(applyChanges(changes));
+        if (type === 'ready' || type === 'refetch') onMissedChanges();
+      },
       onClose: code => ACCESS_CLOSE_CODES.includes(code) && dispatch(refreshProfile()),
     });
 
-    const connect = () => {
+    const connect = async () => {
       const { token, profile } = getState().session;
-      if (profile?.membership && !profile.deletionRequestedAt) socket.connect(token);
+      const hasAccess = profile?.membership && !profile.deletionRequestedAt;
+      if (hasAccess && AppState.currentState !== 'background') await socket.connect(token);
     };
 
     return { connect, disconnect: socket.disconnect };

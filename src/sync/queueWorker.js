@@ -1,7 +1,7 @@
 import { deleteStoredWrites, saveWrites } from '../actions/writeQueueActions';
-import { refetchQueries } from '../api/api';
+import { api } from '../api/api';
 import { notificationAdded } from '../reducers/notificationReducer';
-import { uploadProgressed, writesRemoved, writesSaved } from '../reducers/writeQueueReducer';
+import { uploadProgressed, writeSent } from '../reducers/writeQueueReducer';
 import { selectProfile } from '../selectors/session';
 import { selectPendingWrites } from '../selectors/writeQueue';
 import { createBackoffTimer } from './backoff';
@@ -16,24 +16,20 @@ const isRefusal = ({ status }) =>
 const selectNextWrite = state =>
   selectPendingWrites(state).find(({ ownerId }) => ownerId === selectProfile(state)?.id);
 
-const refetchChangedData = write => refetchQueries(WRITE_KINDS[write.kind].getTags(write));
-
 const completeWrite = write => async dispatch => {
   await dispatch(deleteStoredWrites([write]));
-  // The write stays on screen until the lists hold the server's copy.
-  dispatch(writesSaved([{ ...write, status: 'sent' }]));
-  dispatch(refetchChangedData(write)).then(() => dispatch(writesRemoved([write.id])));
+  dispatch(writeSent(write.id));
 };
 
 const failWrite = (write, error) => async (dispatch, getState) => {
-  const { isDependent } = WRITE_KINDS[write.kind];
+  const { getTags, isDependent } = WRITE_KINDS[write.kind];
   const failedWrites = selectPendingWrites(getState()).filter(
     other =>
       other.id === write.id || (other.kind === write.kind && isDependent?.(write, other, error))
   );
   await dispatch(saveWrites(failedWrites.map(item => ({ ...item, status: 'failed', error }))));
   dispatch(notificationAdded({ key: 'sync.refusedNotice', error }));
-  dispatch(refetchChangedData(write));
+  dispatch(api.util.invalidateTags(getTags(write)));
 };
 
 /** Sends one write. Resolves to whether it left the pending queue. */
@@ -58,8 +54,11 @@ const sendWrite = write => async (dispatch, getState) => {
   return false;
 };
 
-/** Sends pending writes one at a time, in order, and retries with backoff. */
-export const createQueueWorker = ({ dispatch, getState }) => {
+/**
+ * Sends pending writes one at a time, in order, and retries with backoff.
+ * Calls `onIdle` when the queue is empty or must wait for a retry.
+ */
+export const createQueueWorker = ({ dispatch, getState, onIdle }) => {
   const retryTimer = createBackoffTimer();
   let currentRun = null;
   let isStopped = false;
@@ -78,7 +77,9 @@ export const createQueueWorker = ({ dispatch, getState }) => {
       .catch(error => console.error('Queue replay failed', error)) // eslint-disable-line no-console
       .then(() => {
         currentRun = null;
-        if (!isStopped && selectNextWrite(getState())) retryTimer.schedule(run);
+        if (isStopped) return;
+        if (selectNextWrite(getState())) retryTimer.schedule(run);
+        onIdle();
       });
     return currentRun;
   };

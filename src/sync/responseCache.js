@@ -38,34 +38,26 @@ const evictResponses =
     await storage.cache.removeMany(keys);
   };
 
-const saveResponses =
-  dataByKey =>
+/** Caches `data`, and evicts the oldest responses past the limits. */
+export const saveResponse =
+  (key, data) =>
   async (dispatch, getState, { storage }) => {
+    const size = JSON.stringify(data).length;
+    if (size > MAX_RESPONSE_SIZE) {
+      await dispatch(evictResponses([key]));
+      return;
+    }
     const scopeKey = buildScopeKey(selectProfile(getState()));
-    const entries = Object.entries(dataByKey).map(([key, data]) => [
-      key,
-      { data, scopeKey, size: JSON.stringify(data).length, fetchedAt: Date.now() },
-    ]);
-    const oversizedKeys = entries
-      .filter(([, { size }]) => size > MAX_RESPONSE_SIZE)
-      .map(([key]) => key);
-    const responses = Object.fromEntries(entries.filter(([key]) => !oversizedKeys.includes(key)));
-
+    const responses = { [key]: { data, scopeKey, size, fetchedAt: Date.now() } };
     dispatch(responsesCached(responses));
     await Promise.all([
       storage.cache.saveMany(responses),
-      dispatch(evictResponses([...oversizedKeys, ...findExcessKeys(getState().responseCache)])),
+      dispatch(evictResponses(findExcessKeys(getState().responseCache))),
     ]);
   };
 
 export const getCacheKey = (endpoint, queryArgs) =>
   defaultSerializeQueryArgs({ endpointName: endpoint.name, queryArgs });
-
-/** Caches each of `records` as the response of `endpoint` for the record's id. */
-export const cacheRecords = (endpoint, records) =>
-  saveResponses(
-    Object.fromEntries(records.map(record => [getCacheKey(endpoint, record.id), record]))
-  );
 
 const cacheQueryResult =
   ({ payload, meta }) =>
@@ -74,7 +66,7 @@ const cacheQueryResult =
     // Searches would evict the working set, and a list keeps only its first page.
     if (!selectProfile(getState()) || isSearch(originalArgs) || direction) return;
     const data = payload?.pages ? { pages: payload.pages.slice(0, 1) } : payload;
-    await dispatch(saveResponses({ [queryCacheKey]: data }));
+    await dispatch(saveResponse(queryCacheKey, data));
   };
 
 /** Loads the responses cached for the restored session, and drops any other or corrupt one. */

@@ -4,11 +4,11 @@ import { createWorkspace } from '../../test/workspace';
 import { api } from '../api/api';
 import { storeApi } from '../api/storeApi';
 import {
-  cacheRecords,
   getCacheKey,
   MAX_CACHE_SIZE,
   MAX_RESPONSE_COUNT,
   MAX_RESPONSE_SIZE,
+  saveResponse,
 } from './responseCache';
 
 const { getStore, listStores } = storeApi.endpoints;
@@ -29,8 +29,11 @@ const restartOffline = (app, workspace) => {
   return startStore(workspace);
 };
 
-const buildRecords = (count, size) =>
-  Array.from({ length: count }, (_, index) => ({ id: `${index}`, name: 'x'.repeat(size) }));
+const saveStores = async (app, count, size) => {
+  for (let index = 0; index < count; index += 1) {
+    await app.dispatch(saveResponse(getCacheKey(getStore, `${index}`), 'x'.repeat(size)));
+  }
+};
 
 test('an invalidated response is still there after an offline restart', async () => {
   const { workspace, app, storeId } = await startWithCachedStore();
@@ -80,7 +83,7 @@ test('a search is not cached', async () => {
 test('a response over the size limit is not stored', async () => {
   const { app } = await startWithCachedStore();
 
-  await app.dispatch(cacheRecords(getStore, buildRecords(1, MAX_RESPONSE_SIZE)));
+  await saveStores(app, 1, MAX_RESPONSE_SIZE);
 
   expect(getCachedStore(app, '0')).toBeUndefined();
 });
@@ -89,7 +92,7 @@ test('the oldest response is evicted past the count limit', async () => {
   const { workspace, app, storeId } = await startWithCachedStore();
   await advanceClock(1);
 
-  await app.dispatch(cacheRecords(getStore, buildRecords(MAX_RESPONSE_COUNT, 1)));
+  await saveStores(app, MAX_RESPONSE_COUNT, 1);
 
   expect(getCachedStore(app, storeId)).toBeUndefined();
   expect(await workspace.platform.cacheStorage.getAllKeys()).toHaveLength(MAX_RESPONSE_COUNT);
@@ -98,7 +101,7 @@ test('the oldest response is evicted past the count limit', async () => {
 test('the total size stays within its limit', async () => {
   const { app } = await startWithCachedStore();
 
-  await app.dispatch(cacheRecords(getStore, buildRecords(20, MAX_RESPONSE_SIZE - 100)));
+  await saveStores(app, 20, MAX_RESPONSE_SIZE - 100);
 
   const sizes = Object.values(app.getState().responseCache).map(({ size }) => size);
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(MAX_CACHE_SIZE);

@@ -11,19 +11,17 @@ const DETAILED_PLAN_COUNT = 10;
 const RECENT_CONVERSATION_COUNT = 10;
 
 /** @param {import('./prefetcher').PrefetchContext} context */
-const prefetchChains = async ({ fetchQuery, cacheRecords }) => {
-  const page = await fetchQuery(chainApi.endpoints.listChains, {});
-  await cacheRecords(chainApi.endpoints.getChain, page?.items ?? []);
+const prefetchChains = async ({ fetchQuery }) => {
+  await fetchQuery(chainApi.endpoints.listChains, {});
 };
 
 /** Each listed plan opens and takes entries; those furthest behind also have their details. */
-const prefetchActivePlans = async ({ fetchQuery, cacheRecords, permissions }) => {
+const prefetchActivePlans = async ({ fetchQuery, permissions }) => {
   const dashboard = await fetchQuery(planApi.endpoints.getDashboard);
   if (!permissions.canReadPlans) return;
   const page = await fetchQuery(planApi.endpoints.listPlans, {});
   const activePlans = dashboard?.plans ?? [];
   const plans = [...activePlans, ...(page?.items ?? [])];
-  await cacheRecords(planApi.endpoints.getPlan, plans);
 
   const chainIds = plans.filter(({ status }) => status === 'active').map(({ chainId }) => chainId);
   for (const chainId of new Set(chainIds)) {
@@ -42,10 +40,9 @@ const prefetchOpenTasks = async ({ fetchQuery, membership }) => {
   await fetchQuery(taskApi.endpoints.listTasks, { status: 'open' });
 };
 
-const prefetchRecentConversations = async ({ fetchQuery, cacheRecords }) => {
+const prefetchRecentConversations = async ({ fetchQuery }) => {
   const page = await fetchQuery(messageApi.endpoints.listConversations, {});
   const conversations = page?.items ?? [];
-  await cacheRecords(messageApi.endpoints.getConversation, conversations);
   for (const { id } of conversations.slice(0, RECENT_CONVERSATION_COUNT)) {
     await fetchQuery(messageApi.endpoints.listMessages, id);
   }

@@ -51,7 +51,8 @@ const runOperation = (operation, call) => {
  * - `getCalls(operationId)`: the `{user, path, query, body}` of each call so far.
  * - `intercept(operationId, interceptor)`: `interceptor(respond, call)` replaces the reply, and may
  *   call `respond()` to run the handler. Throwing drops the connection. Returns an undo function.
- * - `sockets`: the event sockets that the app has opened.
+ * - `sockets`: the event sockets that the app has opened. Each answers the token with `ready`,
+ *   and stays silent after `setSocketAvailable(false)`.
  */
 export const createFakeApi = ({ isConnected = () => true } = {}) => {
   const db = createDatabase();
@@ -81,15 +82,26 @@ export const createFakeApi = ({ isConnected = () => true } = {}) => {
     return (interceptors.get(operation.operationId) ?? respond)(respond, call);
   };
 
+  let isSocketAvailable = true;
+
   const openSocket = url => {
-    const sentMessages = [];
-    sockets.push({ url, sentMessages, send: text => sentMessages.push(text), close: () => {} });
-    return sockets.at(-1);
+    const socket = { url, sentMessages: [], isClosed: false };
+    socket.close = () => Object.assign(socket, { isClosed: true });
+    socket.send = text => {
+      socket.sentMessages.push(text);
+      socket.onmessage({ data: JSON.stringify({ type: 'ready' }) });
+    };
+    if (isSocketAvailable) queueMicrotask(() => socket.onopen?.());
+    sockets.push(socket);
+    return socket;
   };
 
   return {
     db,
     sockets,
+    setSocketAvailable: isAvailable => {
+      isSocketAvailable = isAvailable;
+    },
     transport: { fetch, upload: fetch, openSocket },
     getCalls: operationId => calls.filter(call => call.operationId === operationId),
     intercept: (operationId, interceptor) => {
