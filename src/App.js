@@ -1,4 +1,3 @@
-import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -7,9 +6,8 @@ import { networkTransport } from './api/transport';
 import { paperTheme } from './globalStyles/libraryThemes';
 import { PlatformContext } from './hooks/usePlatform';
 import { RootNavigator } from './navigation/RootNavigator';
-import { CrashPage } from './pages/common/CrashPage';
 import { NotificationBar } from './pages/common/NotificationBar';
-import { ConfirmProvider } from './providers/ConfirmProvider';
+import { CrashBoundary } from './providers/CrashBoundary';
 import { LocalizationProvider } from './providers/LocalizationProvider';
 import { StoreProvider } from './providers/StoreProvider';
 
@@ -21,22 +19,16 @@ export const App = ({ platform, apiUrl, transport = networkTransport }) => (
   <SafeAreaProvider>
     <PaperProvider theme={paperTheme}>
       <StatusBar barStyle="dark-content" />
-      <ErrorBoundary
-        FallbackComponent={CrashPage}
-        // A cached response that cannot be rendered would crash the app again.
-        onError={() => platform.cacheStorage.clear()}
-      >
+      <CrashBoundary cacheStorage={platform.cacheStorage}>
         <PlatformContext value={platform}>
           <StoreProvider platform={platform} apiUrl={apiUrl} transport={transport}>
             <LocalizationProvider>
-              <ConfirmProvider>
-                <RootNavigator />
-                <NotificationBar />
-              </ConfirmProvider>
+              <RootNavigator />
+              <NotificationBar />
             </LocalizationProvider>
           </StoreProvider>
         </PlatformContext>
-      </ErrorBoundary>
+      </CrashBoundary>
     </PaperProvider>
   </SafeAreaProvider>
 );

@@ -1,16 +1,57 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
-import { pressText } from '../test/renderApp';
-import { createDevice } from '../test/workspace';
+import { pressLabel, pressText, renderApp } from '../test/renderApp';
+import { createDevice, createWorkspace } from '../test/workspace';
 import { App } from './App';
 
-test('after a failed start, Restart opens the app', async () => {
-  const device = createDevice();
-  jest.spyOn(console, 'error').mockImplementation(() => {});
-  jest.spyOn(device.platform.sessionStorage, 'getAllKeys').mockRejectedValueOnce(new Error('I/O'));
-  render(<App {...device} />);
+describe('after a failed start', () => {
+  const startWithFailures = async failureCount => {
+    const device = createDevice();
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const getAllKeys = jest.spyOn(device.platform.sessionStorage, 'getAllKeys');
+    for (let index = 0; index < failureCount; index += 1) {
+      getAllKeys.mockRejectedValueOnce(new Error('I/O'));
+    }
+    await device.platform.cacheStorage.setItem('response', '{}');
+    render(<App {...device} />);
+    await screen.findByText('Restart Pacewell');
+    return device.platform;
+  };
 
-  await pressText('Restart Pacewell');
+  test('Restart opens the app', async () => {
+    await startWithFailures(1);
 
-  expect(await screen.findByLabelText('Work e-mail')).toBeOnTheScreen();
+    await pressText('Restart Pacewell');
+
+    expect(await screen.findByLabelText('Work e-mail')).toBeOnTheScreen();
+  });
+
+  test('the cache is kept', async () => {
+    const { cacheStorage } = await startWithFailures(1);
+
+    expect(await cacheStorage.getAllKeys()).toEqual(['response']);
+  });
+
+  test('a second failure clears the cache', async () => {
+    const { cacheStorage } = await startWithFailures(2);
+
+    await pressText('Restart Pacewell');
+    await screen.findByText('Restart Pacewell');
+
+    expect(await cacheStorage.getAllKeys()).toEqual([]);
+  });
+});
+
+test('the end of the session closes an open dialog', async () => {
+  const workspace = await createWorkspace();
+  await renderApp(workspace);
+  await pressLabel('More');
+  await pressText('Sign out');
+  await screen.findByTestId('confirm-dialog');
+  workspace.db.sessions.pop();
+
+  await act(async () => workspace.api.sockets[0].onclose({ code: 4401 }));
+  await screen.findByLabelText('Work e-mail');
+
+  expect(screen.queryByTestId('confirm-dialog')).toBeNull();
 });

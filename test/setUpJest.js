@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { contractErrors } from './fakeApi';
 
@@ -9,6 +10,13 @@ jest.mock(
 
 // @react-navigation/stack reads the deprecated InteractionManager, which warns in every test file.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
+
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  default: jest.requireActual('./FakeModal').FakeModal,
+}));
+
+// Sheets and dialogs then close without a timer.
+beforeEach(() => AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true));
 
 configure({ asyncUtilTimeout: 15000 });
 

@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import '../localization/i18n';
@@ -67,22 +67,25 @@ describe('on Android', () => {
 describe('on iOS', () => {
   const getCalendar = () => screen.UNSAFE_getByType('DateTimePicker');
 
+  const pressButton = name =>
+    act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
   beforeEach(() => renderOnPlatform('ios'));
 
   test("shows the calendar on value, in the app's language", () => {
     expect(getCalendar().props).toMatchObject({ value: INITIAL_DATE, locale: 'es' });
   });
 
-  test('reports the selected date on confirm', () => {
+  test('reports the selected date on confirm', async () => {
     fireEvent(getCalendar(), 'valueChange', CHANGE_EVENT, PICKED_DATE);
-    fireEvent.press(screen.getByRole('button', { name: 'Aceptar' }));
+    await pressButton('Aceptar');
 
     expect(props.onChange.mock.calls).toEqual([['2027-03-01']]);
   });
 
-  test('discards the selected date on cancel', () => {
+  test('discards the selected date on cancel', async () => {
     fireEvent(getCalendar(), 'valueChange', CHANGE_EVENT, PICKED_DATE);
-    fireEvent.press(screen.getByRole('button', { name: 'Cancelar' }));
+    await pressButton('Cancelar');
 
     expect(props.onDismiss).toHaveBeenCalledTimes(1);
     expect(props.onChange).not.toHaveBeenCalled();

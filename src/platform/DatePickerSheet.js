@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../globalStyles';
+import { useModal } from '../hooks/useModal';
 import { ActionBar } from '../widgets/ActionBar';
 import { Button } from '../widgets/Button';
 import { Sheet } from '../widgets/Sheet';
@@ -13,15 +14,18 @@ export const DatePickerSheet = ({
   onConfirm,
   onDismiss,
   children,
-}) => (
-  <Sheet title={title} onClose={onDismiss}>
-    <View style={styles.control}>{children}</View>
-    <ActionBar>
-      <Button variant="outlined" label={cancelLabel} onPress={onDismiss} />
-      <Button label={confirmLabel} onPress={onConfirm} />
-    </ActionBar>
-  </Sheet>
-);
+}) => {
+  const modal = useModal();
+  return (
+    <Sheet modal={modal} title={title} onClose={onDismiss}>
+      <View style={styles.control}>{children}</View>
+      <ActionBar>
+        <Button variant="outlined" label={cancelLabel} onPress={() => modal.close(onDismiss)} />
+        <Button label={confirmLabel} onPress={() => modal.close(onConfirm)} />
+      </ActionBar>
+    </Sheet>
+  );
+};
 
 const styles = StyleSheet.create({
   control: { alignItems: 'center', paddingBottom: spacing.lg, paddingTop: spacing.xs },

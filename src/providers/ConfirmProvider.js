@@ -1,30 +1,32 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ConfirmContext } from '../hooks/useConfirm';
 import { ConfirmDialog } from '../widgets/ConfirmDialog';
 
+/** Shows the questions of `useConfirm`, one at a time. */
 export const ConfirmProvider = ({ children }) => {
-  const [request, setRequest] = useState(null);
+  const [requests, setRequests] = useState([]);
+  const [request] = requests;
 
   const confirm = useCallback(
     question =>
       new Promise(resolve => {
-        Keyboard.dismiss();
-        setRequest({ question, resolve });
+        const newRequest = { id: nanoid(), question, resolve };
+        setRequests(current => [...current, newRequest]);
       }),
     []
   );
 
   const handleAnswer = isConfirmed => {
-    setRequest(null);
+    setRequests(current => current.filter(item => item !== request));
     request.resolve(isConfirmed);
   };
 
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {request && <ConfirmDialog {...request.question} onAnswer={handleAnswer} />}
+      {request && <ConfirmDialog key={request.id} {...request.question} onAnswer={handleAnswer} />}
     </ConfirmContext>
   );
 };

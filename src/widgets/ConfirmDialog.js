@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, radius, spacing } from '../globalStyles';
+import { useModal } from '../hooks/useModal';
 import { Button } from './Button';
+import { ModalFrame } from './ModalFrame';
 import { Text } from './Text';
 
 export const ConfirmDialog = ({
@@ -14,16 +16,17 @@ export const ConfirmDialog = ({
   onAnswer,
 }) => {
   const { t } = useTranslation();
+  const modal = useModal();
+  const scale = modal.progress.interpolate({ inputRange: [0, 1], outputRange: [0.94, 1] });
+  const submitAnswer = isConfirmed => modal.close(() => onAnswer(isConfirmed));
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => onAnswer(false)}
-    >
-      <View style={styles.backdrop}>
-        <View testID="confirm-dialog" style={styles.dialog}>
+    <ModalFrame modal={modal} label={title} onClose={() => onAnswer(false)}>
+      <View style={styles.frame}>
+        <Animated.View
+          testID="confirm-dialog"
+          style={[styles.dialog, { opacity: modal.progress, transform: [{ scale }] }]}
+        >
           <ScrollView contentContainerStyle={styles.content}>
             <Text role="heading" variant="title">
               {title}
@@ -33,30 +36,25 @@ export const ConfirmDialog = ({
               <Button
                 variant="text"
                 label={cancelLabel ?? t('common.cancel')}
-                onPress={() => onAnswer(false)}
+                onPress={() => submitAnswer(false)}
                 style={styles.action}
               />
               <Button
                 label={confirmLabel}
                 isDestructive={isDestructive}
-                onPress={() => onAnswer(true)}
+                onPress={() => submitAnswer(true)}
                 style={styles.action}
               />
             </View>
           </ScrollView>
-        </View>
+        </Animated.View>
       </View>
-    </Modal>
+    </ModalFrame>
   );
 };
 
 const styles = StyleSheet.create({
-  backdrop: {
-    backgroundColor: colors.backdrop,
-    flex: 1,
-    justifyContent: 'center',
-    padding: spacing.xl,
-  },
+  frame: { flex: 1, justifyContent: 'center', padding: spacing.xl },
   dialog: { backgroundColor: colors.surface, borderRadius: radius.sheet, maxHeight: '85%' },
   content: { gap: spacing.sm, padding: spacing.xl },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.md },

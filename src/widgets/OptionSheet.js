@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../globalStyles';
+import { useModal } from '../hooks/useModal';
 import { filterBySearch } from '../utilities/textSearch';
 import { Button } from './Button';
 import { OptionRow } from './OptionRow';
@@ -30,6 +31,7 @@ export const OptionSheet = ({
   canSelectAll = false,
 }) => {
   const { t } = useTranslation();
+  const modal = useModal();
   const [search, setSearch] = useState('');
   const isMultiple = Array.isArray(value);
   const isSearchable = options.length >= MIN_SEARCHABLE_COUNT;
@@ -41,8 +43,10 @@ export const OptionSheet = ({
 
   const selectOption = option => {
     if (!isMultiple) {
-      onChange(option.value);
-      onClose();
+      modal.close(() => {
+        onChange(option.value);
+        onClose();
+      });
     } else if (selectedValues.has(option.value)) {
       onChange(value.filter(selected => selected !== option.value));
     } else {
@@ -82,7 +86,7 @@ export const OptionSheet = ({
   );
 
   return (
-    <Sheet title={title} onClose={onClose} isTall={isSearchable}>
+    <Sheet modal={modal} title={title} onClose={onClose} isTall={isSearchable}>
       {isSearchable && (
         <View style={styles.inset}>
           <SearchField placeholder={t('common.search')} value={search} onChangeText={setSearch} />
@@ -94,13 +98,17 @@ export const OptionSheet = ({
         keyExtractor={option => String(option.value)}
         renderItem={renderOption}
         initialNumToRender={14}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListEmptyComponent={(options.length === 0 && emptyContent) || noMatches}
       />
       {isMultiple && (
         <View style={styles.inset}>
-          <Button label={t('common.doneSelecting', { count: value.length })} onPress={onClose} />
+          <Button
+            label={t('common.doneSelecting', { count: value.length })}
+            onPress={() => modal.close(onClose)}
+          />
         </View>
       )}
     </Sheet>

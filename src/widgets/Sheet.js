@@ -1,47 +1,68 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, spacing } from '../globalStyles';
 import { IconButton } from './IconButton';
+import { ModalFrame } from './ModalFrame';
 import { Text } from './Text';
 
-/** A bottom sheet, open while it is mounted. `isTall` fixes its height for a searchable list. */
-export const Sheet = ({ title, onClose, isTall = false, children }) => {
+/**
+ * A bottom sheet, open while it is mounted. `modal` comes from `useModal`.
+ * `isTall` fixes its height for a searchable list.
+ */
+export const Sheet = ({ modal, title, onClose, isTall = false, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const closeSheet = () => modal.close(onClose);
+  const translateY = modal.progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [windowHeight, 0],
+  });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+    <ModalFrame modal={modal} label={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.frame}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={closeSheet}
           style={{ flexGrow: isTall ? 0 : 1, minHeight: insets.top + spacing.xl }}
         />
-        <View style={[styles.sheet, isTall && styles.tall, { paddingBottom: insets.bottom }]}>
+        <Animated.View
+          style={[
+            styles.sheet,
+            isTall && styles.tall,
+            { paddingBottom: insets.bottom, transform: [{ translateY }] },
+          ]}
+        >
           <View style={styles.header}>
             <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />
           </View>
           {children}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalFrame>
   );
 };
 
 const styles = StyleSheet.create({
-  backdrop: { backgroundColor: colors.backdrop, flex: 1 },
+  frame: { flex: 1, overflow: 'hidden' },
   sheet: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: radius.sheet,

@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { radius, spacing } from '../../globalStyles';
@@ -16,21 +18,21 @@ const BOTTOM_OFFSET = 76;
 
 const renderCloseIcon = props => <Icon name="close" {...props} />;
 
-/** Shows the oldest notification. */
-export const NotificationBar = () => {
+const Notification = ({ notification: { id, text, key, values, error } }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const format = useFormat();
-  const notification = useSelector(state => state.notifications[0]);
-  if (!notification) return null;
-
-  const { id, text, key, values, error } = notification;
   const reason = error && format.error(error);
+  const message = text ?? (key ? t(key, { ...values, reason }) : reason);
   const dismiss = () => dispatch(notificationDismissed(id));
+
+  // The Snackbar is a live region, which iOS lacks.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 
   return (
     <Snackbar
-      key={id}
       visible
       duration={text ? CONFIRMATION_DURATION_MS : WARNING_DURATION_MS}
       onDismiss={dismiss}
@@ -41,12 +43,32 @@ export const NotificationBar = () => {
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
     >
-      <Text color="surface">{text ?? (key ? t(key, { ...values, reason }) : reason)}</Text>
+      <Text color="surface">{message}</Text>
     </Snackbar>
   );
 };
 
+/** Shows the oldest notification, above the keyboard. */
+export const NotificationBar = () => {
+  const insets = useSafeAreaInsets();
+  const notification = useSelector(state => state.notifications[0]);
+
+  return (
+    // Always mounted: it learns of the keyboard only from the event that opens it.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[StyleSheet.absoluteFill, styles.layer]}
+    >
+      <View style={styles.layer}>
+        {notification && <Notification key={notification.id} notification={notification} />}
+      </View>
+    </KeyboardAvoidingView>
+  );
+};
+
 const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: 'box-none' },
   wrapper: { bottom: BOTTOM_OFFSET },
   snackbar: { borderRadius: radius.control, marginHorizontal: spacing.gutter },
 });
