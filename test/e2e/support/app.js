@@ -9,6 +9,13 @@ export const openApp = async (page, email) => {
   await page.getByRole('heading').first().waitFor();
 };
 
+/** Opens the app and waits for the last request of its prefetch. */
+export const openSyncedApp = async (page, email) => {
+  const lastResponse = page.waitForResponse('**/api/conversations');
+  await openApp(page, email);
+  await lastResponse;
+};
+
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 /** Presses the last button whose label contains `name`, so a sheet's wins over the page's. */
