@@ -70,7 +70,11 @@ describe('on iOS', () => {
   const pressButton = name =>
     act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
-  beforeEach(() => renderOnPlatform('ios'));
+  beforeEach(async () => {
+    renderOnPlatform('ios');
+    // The sheet opens asynchronously.
+    await act(async () => {});
+  });
 
   test("shows the calendar on value, in the app's language", () => {
     expect(getCalendar().props).toMatchObject({ value: INITIAL_DATE, locale: 'es' });

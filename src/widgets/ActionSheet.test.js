@@ -1,7 +1,7 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Modal, Platform } from 'react-native';
 
-import '../localization/i18n';
+import { pressText } from '../../test/renderApp';
 import { ActionSheet } from './ActionSheet';
 
 const ANIMATION_TIMEOUT_MS = 1000;
@@ -11,8 +11,6 @@ const finishAnimations = () => act(() => jest.advanceTimersByTimeAsync(ANIMATION
 describe.each(['android', 'ios'])('on %s', platform => {
   let onPress;
   let onClose;
-
-  const pressAction = () => act(async () => fireEvent.press(screen.getByText('Archive')));
 
   beforeEach(async () => {
     jest.replaceProperty(Platform, 'OS', platform);
@@ -25,14 +23,14 @@ describe.each(['android', 'ios'])('on %s', platform => {
   });
 
   test('an action waits while the sheet is on screen', async () => {
-    await pressAction();
+    await pressText('Archive');
 
     expect(onPress).not.toHaveBeenCalled();
   });
 
   test('a double tap runs the action once, after the sheet has closed', async () => {
-    await pressAction();
-    await pressAction();
+    await pressText('Archive');
+    await pressText('Archive');
     await finishAnimations();
 
     expect(onPress).toHaveBeenCalledTimes(1);
