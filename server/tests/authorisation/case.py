@@ -3,6 +3,8 @@
 import json
 import re
 from dataclasses import dataclass, field
+from importlib import import_module
+from pathlib import Path
 from string import Template
 from typing import Any, NamedTuple
 from urllib.parse import parse_qsl, urlsplit
@@ -68,3 +70,12 @@ class Case:
 
     def _build_template(self):
         return Template(json.dumps([self.request, self.body]))
+
+
+def load_cases():
+    """Return the `CASES` of every module in `cases/`."""
+    return [
+        case
+        for path in sorted(Path(__file__).with_name("cases").glob("*.py"))
+        for case in import_module(f"tests.authorisation.cases.{path.stem}").CASES
+    ]

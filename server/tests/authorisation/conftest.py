@@ -13,17 +13,24 @@ def workspace(app, client, settings):
 
 
 @pytest.fixture
-def send_request(monkeypatch, app, workspace):
-    """Return a function that sends a case and rolls it back, so that all share one workspace."""
+def connection(monkeypatch, app, workspace):
+    """The connection of every request. Nothing is committed, so all tests share `workspace`."""
     session_options = app.state.session_factory.kw
     with session_options["bind"].connect() as connection:
         monkeypatch.setitem(session_options, "bind", connection)
         monkeypatch.setitem(session_options, "join_transaction_mode", "create_savepoint")
+        connection.begin()
+        yield connection
 
-        def send(case, actor, ids=workspace.ids):
-            with connection.begin() as transaction:
-                response = case.send(workspace.actors[actor], ids)
-                transaction.rollback()
-            return response
 
-        yield send
+@pytest.fixture
+def send_request(connection, workspace):
+    """Return a function that sends a case and rolls it back."""
+
+    def send_and_roll_back(case, actor, ids=workspace.ids):
+        with connection.begin_nested() as savepoint:
+            response = case.send(workspace.actors[actor], ids)
+            savepoint.rollback()
+        return response
+
+    return send_and_roll_back

@@ -2,17 +2,13 @@
 
 import json
 import re
-from importlib import import_module
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
 
-CASES = [
-    case
-    for path in sorted(Path(__file__).with_name("cases").glob("*.py"))
-    for case in import_module(f"tests.authorisation.cases.{path.stem}").CASES
-]
+from tests.authorisation.case import load_cases
+
+CASES = load_cases()
 # These name the request's own new record, or are only compared; none selects existing data.
 UNSCOPED_ID_FIELDS = {"id", "eventId", "expectedSubmissionId"}
 # The part of the workspace's names that must never reach each actor.

@@ -12,6 +12,7 @@ TASK = {"title": "Count stock", "type": "stock_check", "dueDate": str(TODAY)}
 CASES = [
     Case("GET /tasks", allow_members(200)),
     Case(f"GET /tasks?{FILTER}", READ),
+    Case("GET /tasks/counts", allow_members(200)),
     Case(f"GET /tasks/counts?{FILTER}", READ),
     Case("POST /tasks", CREATE, TASK | {"storeIds": ["$store"], "assigneeUid": "$employee"}),
     Case("POST /tasks", CREATE, TASK | {"chainId": "$chain"}),
