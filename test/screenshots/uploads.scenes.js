@@ -80,6 +80,37 @@ defineScene('sales-upload-questions', [], async context => {
   await capture('formats', { isWhole: true });
 });
 
+defineScene('sales-upload-unchanged', [], async context => {
+  const { page, t, capture } = context;
+  await openSalesUpload(context);
+  const report = buildCsv('sales.csv', ['Store,Date,Units', `0012,${getDate(-7)},20`]);
+  await chooseFile(page, t('imports.choose'), report);
+  await getText(page, t('imports.sales.unchanged')).waitFor();
+  await capture('', { isWhole: true });
+});
+
+defineScene('sales-upload-not-saved', [], async context => {
+  const { page, t, capture } = context;
+  await openSalesUpload(context);
+  const report = buildCsv('sales.csv', [
+    'Store,Date,Type,Units',
+    `0012,${getDate(-1)},Sale,20`,
+    `0012,${getDate(-2)},Sale,£35`,
+    `0012,${getDate(-3)},Return,2`,
+  ]);
+  await chooseFile(page, t('imports.choose'), report);
+  await page.route(/imports$/, STATE_HANDLERS.error);
+  await pressButton(page, t('imports.commitSkipping', { count: 1, amount: 1, skipped: 2 }));
+  await page.getByRole('alert').first().waitFor();
+  await capture('', { isWhole: true });
+});
+
+defineScene('sales-upload-demo', ['rep', 'coordinator'], async ({ page, t, capture }) => {
+  await pressButton(page, /Vitamin D3/);
+  await pressButton(page, t('imports.sales.action'), { exact: true });
+  await capture('intro');
+});
+
 defineScene('sales-upload-failures', [], async context => {
   const { page, t, capture } = context;
   await openSalesUpload(context);
