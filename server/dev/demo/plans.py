@@ -3,12 +3,16 @@
 from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
+from functools import partial
 
 from sqlalchemy.orm import Session
 
 from dev.demo.sales import SalesPattern, add_sales
 from dev.demo.tenant import DemoTenant
 from pacewell.plans.models import Metric, Plan, PlanStatus
+
+# A late store and a forecast need this many days of a running plan.
+MIN_ELAPSED_DAYS = 10
 
 
 @dataclass(frozen=True)
@@ -47,61 +51,65 @@ def add_plans(session: Session, tenant: DemoTenant) -> None:
 
 
 def _build_current_specs(tenant: DemoTenant) -> list[PlanSpec]:
-    def build_period(start_offset: int, end_offset: int) -> tuple[date, date]:
-        return tenant.get_date(start_offset), tenant.get_date(end_offset)
-
-    # Today is always day 18 of 31, so that the demo is mid-period on any date.
-    running = build_period(-17, 13)
-    upcoming = build_period(14, 44)
-    late_stores = {"Market Square": 9, "Flowergate": 12, "Old Infirmary": 14, "Harbour Road": 1}
+    today = tenant.today
+    build_months = partial(_build_month_period, today)
+    # Early in a month, the monthly plans also cover the month before, so that they have figures.
+    month_count = 1 if today.day >= MIN_ELAPSED_DAYS else 2
+    first_month = 1 - month_count
+    monday = tenant.get_date(-today.weekday())
+    late_stores = {"Market Square": 9, "Flowergate": 8, "Old Infirmary": 6, "Harbour Road": 1}
     return [
         PlanSpec(
-            "Vitamin D3 2000 IU", "North Line", 12_000, running, SalesPattern(6240, late_stores)
+            "Vitamin D3 2000 IU",
+            "North Line",
+            12_000 * month_count,
+            build_months(first_month, 0),
+            SalesPattern(0.896, late_stores),
         ),
         PlanSpec(
             "Cold and flu range",
             "Green Cross",
             180_000,
-            build_period(-77, 13),
-            SalesPattern(159_120),
+            build_months(-2, 0),
+            SalesPattern(1.031),
             currency="EUR",
         ),
         PlanSpec(
             "Allergy relief 10 mg",
             "CityMed",
             800,
-            build_period(-17, 43),
-            SalesPattern(292),
+            build_months(first_month, 1),
+            SalesPattern(1.237),
             store="Store 4",
         ),
-        PlanSpec("Probiotic sachets", "North Line", 2500, running, SalesPattern(2605)),
+        PlanSpec("Probiotic sachets", "North Line", 7500, build_months(-3, 0), SalesPattern(1.34)),
         PlanSpec(
             "Dermacalm skin care",
             "CityMed",
             96_000,
-            build_period(-44, 45),
-            SalesPattern(38_450, {"Store 8": 45}, report_delay_days=5),
+            build_months(-1, 1),
+            SalesPattern(0.801, {"Store 8": 45}, report_delay_days=5),
             currency="GBP",
         ),
-        PlanSpec(
-            "Ibuprofen gel 5%", "CityMed", 60_000, build_period(-199, 165), SalesPattern(34_180)
-        ),
-        PlanSpec("Saline nasal spray", "Green Cross", 3000, build_period(-1, 28)),
-        PlanSpec("Omega-3 capsules", "North Line", 42_000, upcoming, currency="GBP"),
+        PlanSpec("Ibuprofen gel 5%", "CityMed", 60_000, build_months(-6, 5), SalesPattern(1.04)),
+        PlanSpec("Saline nasal spray", "Green Cross", 3000, (monday, monday + timedelta(days=83))),
+        PlanSpec("Omega-3 capsules", "North Line", 42_000, build_months(1, 1), currency="GBP"),
         PlanSpec(
             "Magnesium 375 mg",
             "Green Cross",
             4000,
-            build_period(-33, -3),
-            SalesPattern(3420, report_delay_days=7),
+            build_months(-1, -1),
+            SalesPattern(0.855, report_delay_days=today.day + 4),
             close_date=tenant.get_date(5),
         ),
-        PlanSpec("Vitamin D3 2000 IU", "North Line", 12_500, upcoming, status=PlanStatus.DRAFT),
+        PlanSpec(
+            "Vitamin D3 2000 IU", "North Line", 12_500, build_months(1, 1), status=PlanStatus.DRAFT
+        ),
         PlanSpec(
             "Sun care SPF 50",
             "Green Cross",
             75_000,
-            build_period(45, 135),
+            build_months(2, 4),
             currency="EUR",
             status=PlanStatus.DRAFT,
         ),
@@ -109,32 +117,35 @@ def _build_current_specs(tenant: DemoTenant) -> list[PlanSpec]:
 
 
 def _build_past_specs(tenant: DemoTenant) -> list[PlanSpec]:
-    # Product, chain, months ago, target, actual, currency.
+    # Product, chain, month offset, target, pace, currency.
     results = [
-        ("Throat lozenges", "North Line", 1, 9000, 9612, None),
-        ("Electrolyte tablets", "CityMed", 1, 5000, 4135, None),
-        ("Baby care range", "Green Cross", 1, 38_000, 36_270, "EUR"),
-        ("Vitamin D3 2000 IU", "North Line", 2, 11_000, 11_384, None),
-        ("Omega-3 capsules", "North Line", 2, 40_000, 35_910, "GBP"),
-        ("Probiotic sachets", "Green Cross", 3, 2000, 2148, None),
-        ("Throat lozenges", "Wellway Chemists", 4, 1500, 1092, None),
+        ("Throat lozenges", "North Line", -1, 9000, 1.068, None),
+        ("Electrolyte tablets", "CityMed", -1, 5000, 0.827, None),
+        ("Baby care range", "Green Cross", -1, 38_000, 0.954, "EUR"),
+        ("Vitamin D3 2000 IU", "North Line", -2, 11_000, 1.035, None),
+        ("Omega-3 capsules", "North Line", -2, 40_000, 0.898, "GBP"),
+        ("Probiotic sachets", "Green Cross", -3, 2000, 1.074, None),
+        ("Throat lozenges", "Wellway Chemists", -4, 1500, 0.728, None),
     ]
     return [
         PlanSpec(
             product,
             chain,
             target,
-            _get_past_month(tenant.today, months_ago),
-            SalesPattern(actual),
+            _build_month_period(tenant.today, month_offset, month_offset),
+            SalesPattern(pace),
             currency=currency,
             status=PlanStatus.CLOSED,
         )
-        for product, chain, months_ago, target, actual, currency in results
+        for product, chain, month_offset, target, pace, currency in results
     ]
 
 
-def _get_past_month(today: date, months_ago: int) -> tuple[date, date]:
-    last_day = today
-    for _ in range(months_ago):
-        last_day = last_day.replace(day=1) - timedelta(days=1)
-    return last_day.replace(day=1), last_day
+def _build_month_period(today: date, first_offset: int, last_offset: int) -> tuple[date, date]:
+    """Return whole calendar months. An offset of 0 is the month of `today`."""
+
+    def get_month_start(offset: int) -> date:
+        year_offset, month_index = divmod(today.month - 1 + offset, 12)
+        return date(today.year + year_offset, month_index + 1, 1)
+
+    return get_month_start(first_offset), get_month_start(last_offset + 1) - timedelta(days=1)

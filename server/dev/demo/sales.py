@@ -13,6 +13,7 @@ from dev.demo.tenant import DemoTenant
 from pacewell.chains.models import StoreStatus
 from pacewell.members.models import Role
 from pacewell.plans.models import Plan
+from pacewell.plans.progress import count_days
 from pacewell.sales.models import SalesEntry
 from pacewell.sales.totals import TotalsDelta, update_totals
 
@@ -25,7 +26,8 @@ REP_ENTRY_SHARE = 0.2
 
 @dataclass(frozen=True)
 class SalesPattern:
-    actual: int
+    # Sales as a share of what the target asks for by today: 1 is exactly on pace.
+    pace: float
     # Days since the last entry, by store name.
     store_delay_days: dict[str, int] = field(default_factory=dict)
     # The same for every other store.
@@ -36,7 +38,10 @@ def add_sales(
     session: Session, tenant: DemoTenant, plan: Plan, chain_name: str, pattern: SalesPattern
 ) -> None:
     weights = _build_weights(tenant, plan, chain_name, pattern)
-    values = _distribute_amount(pattern.actual, list(weights.values()), 2 if plan.currency else 0)
+    elapsed_days = count_days(plan.start_date, min(tenant.today, plan.end_date))
+    expected_value = int(plan.target) * elapsed_days / count_days(plan.start_date, plan.end_date)
+    actual = round(expected_value * pattern.pace)
+    values = _distribute_amount(actual, list(weights.values()), 2 if plan.currency else 0)
     deltas = [TotalsDelta(*key, value, 1) for key, value in zip(weights, values, strict=True)]
 
     rep = tenant.find_member(Role.REP)
@@ -59,7 +64,7 @@ def add_sales(
 def _build_weights(
     tenant: DemoTenant, plan: Plan, chain_name: str, pattern: SalesPattern
 ) -> dict[tuple[UUID, date], float]:
-    day_count = (plan.end_date - plan.start_date).days + 1
+    day_count = count_days(plan.start_date, plan.end_date)
     days = [plan.start_date + timedelta(days=offset) for offset in range(day_count)]
     day_weights = {
         day: WEEKDAY_WEIGHTS[day.weekday()] * tenant.random.uniform(0.88, 1.12) for day in days
