@@ -1,6 +1,6 @@
 from datetime import date, datetime
 from typing import Annotated, Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from babel.numbers import list_currencies
 from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints
@@ -37,6 +37,7 @@ Target = Annotated[Number, Field(gt=0, le=int(MAX_AMOUNT))]
 
 
 class PlanCreate(ApiModel):
+    id: UUID = Field(default_factory=uuid4, description="Client-generated; makes a retry harmless")
     chain_id: UUID
     store_id: UUID | None = None
     product: Name

@@ -4,13 +4,14 @@ from datetime import timedelta
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import func, select
+from sqlalchemy import and_, func, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from pacewell.auth.caller import Caller
 from pacewell.chains.scope import get_chain, get_store
 from pacewell.clock import get_now
-from pacewell.errors import ConflictError, RuleViolationError
+from pacewell.errors import ConflictError, IdReusedError, RuleViolationError
 from pacewell.members.models import Role
 from pacewell.plans import rules
 from pacewell.plans.amounts import require_valid_precision
@@ -26,11 +27,24 @@ FIELDS_LOCKED_BY_ENTRIES = ("chain_id", "store_id", "metric", "currency")
 
 
 def create_plan(session: Session, caller: Caller, body: PlanCreate) -> PlanOut:
+    """Create a draft. A retry with the same `body.id` overwrites that draft."""
     get_chain(session, caller, body.chain_id)
     caller.require_role(Role.MANAGER)
-    plan = Plan(org_id=caller.org_id, close_date=body.end_date, **body.model_dump())
-    _validate_plan(session, caller, plan)
-    session.add(plan)
+    fields = body.model_dump() | {"org_id": caller.org_id, "close_date": body.end_date}
+    # Never added to the session, so that unvalidated values cannot be flushed.
+    candidate = Plan(**fields)
+    _validate_plan(session, caller, candidate)
+    fields["currency"] = candidate.currency
+
+    is_own_draft = and_(Plan.org_id == caller.org_id, Plan.status == PlanStatus.DRAFT)
+    plan = session.scalar(
+        insert(Plan)
+        .values(fields)
+        .on_conflict_do_update(index_elements=[Plan.id], set_=fields, where=is_own_draft)
+        .returning(Plan)
+    )
+    if plan is None:
+        raise IdReusedError
     return _save_plan(session, caller, plan)
 
 

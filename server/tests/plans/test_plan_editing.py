@@ -1,8 +1,10 @@
+from uuid import uuid4
+
 import pytest
 
 from pacewell.plans.models import PlanStatus
 from tests.support.api_client import get_error
-from tests.support.factories import create_chain, create_store
+from tests.support.factories import create_chain, create_organisation, create_store
 from tests.support.plan_factories import add_entry, create_plan, fetch_plan
 
 pytestmark = pytest.mark.usefixtures("march_clock")
@@ -24,6 +26,33 @@ def test_new_plan_is_a_draft(manager, chain):
     plan = post_plan(manager, chain).json()
 
     assert (plan["status"], plan["chainName"], plan["actual"]) == ("draft", "North Line", 0)
+
+
+def test_retry_overwrites_the_draft_that_it_created(manager, chain):
+    plan_id = str(uuid4())
+    post_plan(manager, chain, id=plan_id)
+
+    post_plan(manager, chain, id=plan_id, target=1200)
+
+    plans = manager.get("/plans").json()["items"]
+    assert [(plan["id"], plan["target"]) for plan in plans] == [(plan_id, 1200)]
+
+
+def test_id_of_a_published_plan_is_refused(session, manager, chain):
+    plan = create_plan(session, chain)
+
+    response = post_plan(manager, chain, id=str(plan.id))
+
+    assert (response.status_code, response.json()["code"]) == (409, "id_reused")
+
+
+def test_id_of_another_organisations_draft_is_refused(session, manager, chain):
+    other_chain = create_chain(session, create_organisation(session))
+    plan = create_plan(session, other_chain, status=PlanStatus.DRAFT)
+
+    response = post_plan(manager, chain, id=str(plan.id))
+
+    assert (response.status_code, response.json()["code"]) == (409, "id_reused")
 
 
 @pytest.mark.parametrize(

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
 
 import { useCreatePlanMutation, useUpdatePlanMutation } from '../../api/planApi';
 import { useAmountText } from '../../hooks/useAmountText';
@@ -54,6 +56,8 @@ export const PlanFormPage = ({ navigation, route }) => {
   const chains = useChainOptions();
   const form = useForm({ defaultValues: useDefaultValues({ plan, sourcePlan, chainId }) });
   const markSaved = useDiscardGuard(form.formState.isDirty);
+  // A retry after a lost reply sends the same id, so the server keeps one draft.
+  const [newPlanId] = useState(() => generateUuid());
   const isLocked = Boolean(plan?.hasEntries);
 
   const saveChanges = async body => {
@@ -64,8 +68,8 @@ export const PlanFormPage = ({ navigation, route }) => {
   };
 
   const saveNewPlan = async (body, isDraft) => {
-    const { id } = await createPlan(body).unwrap();
-    // The draft exists now, so the form closes even if publishing fails: a retry would repeat it.
+    const { id } = await createPlan({ id: newPlanId, ...body }).unwrap();
+    // The draft exists now, so it opens even if publishing fails.
     if (isDraft) notify(t('plans.form.draftSaved'));
     else await publishPlan(id).catch(notifyError);
     markSaved();
