@@ -16,6 +16,7 @@ from pacewell.tasks.queries import count_tasks
 from pacewell.tasks.schemas import TaskCountFilter
 
 MAX_PLAN_COUNT = 50
+ON_TRACK_STATUSES = (ProgressStatus.ON_TRACK, ProgressStatus.TARGET_REACHED)
 
 
 def read_dashboard(session: Session, caller: Caller) -> DashboardOut:
@@ -31,7 +32,9 @@ def read_dashboard(session: Session, caller: Caller) -> DashboardOut:
         has_chains=bool(rows or session.scalar(select(select_chains(caller).exists()))),
         plans=[build_plan_out(row, today) for row in ranked_rows[:MAX_PLAN_COUNT]],
         active_plan_count=len(rows),
-        on_track_plan_count=sum(progress.is_on_track for progress in progress_by_id.values()),
+        on_track_plan_count=sum(
+            progress.progress_status in ON_TRACK_STATUSES for progress in progress_by_id.values()
+        ),
         open_task_count=task_counts.open_count,
         overdue_task_count=task_counts.overdue_count,
         unread_message_count=count_unread_messages(session, caller),

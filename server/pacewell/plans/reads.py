@@ -24,7 +24,7 @@ STORED_COLUMNS = [column for column in Plan.__table__.columns if column.name != 
 
 
 def list_plans(session: Session, caller: Caller, query: PlanFilter) -> Page[PlanOut]:
-    """List active plans, then drafts, then closed plans; the latest start first in each group."""
+    """List started, upcoming, draft, then closed plans; the latest start first in each group."""
     today = caller.today
     status = build_status_expression(today)
     statement = select_plan_rows(caller, today)
@@ -40,7 +40,12 @@ def list_plans(session: Session, caller: Caller, query: PlanFilter) -> Page[Plan
     if query.search:
         statement = statement.where(build_search_condition(query.search, Plan.product))
 
-    status_rank = case((status == PlanStatus.ACTIVE, 0), (status == PlanStatus.DRAFT, 1), else_=2)
+    status_rank = case(
+        (status == PlanStatus.CLOSED, 3),
+        (status == PlanStatus.DRAFT, 2),
+        (Plan.start_date > today, 1),
+        else_=0,
+    )
     days_before_max_date = type_coerce(date.max - Plan.start_date, Integer)
     sort_keys = (status_rank, days_before_max_date, build_natural_key(Plan.product), Plan.id)
     rows, cursor = fetch_page(session, statement, query, sort_keys)

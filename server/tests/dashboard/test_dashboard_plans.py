@@ -40,6 +40,12 @@ def test_only_active_plans_are_counted(session, manager, chain, store):
     assert (dashboard["onTrackPlanCount"], dashboard["activePlanCount"]) == (1, 2)
 
 
+def test_plan_that_has_not_started_is_not_counted_as_on_track(session, manager, chain):
+    create_plan(session, chain, start_date=date(2027, 3, 25))
+
+    assert manager.get("/dashboard").json()["onTrackPlanCount"] == 0
+
+
 def test_coordinator_sees_only_their_chain(
     session, manager, coordinator, organisation, chain, store
 ):

@@ -25,6 +25,13 @@ def test_pages_list_active_plans_then_drafts_then_closed_plans(manager):
     assert [plan["product"] for plan in plans] == ["Later", "Earlier", "Draft", "Ended"]
 
 
+def test_upcoming_plan_is_listed_after_started_plans(session, manager, chain):
+    create_plan(session, chain, product="Upcoming", start_date=date(2027, 3, 25))
+    create_plan(session, chain, product="Started")
+
+    assert get_item_values(manager.get("/plans"), "product") == ["Started", "Upcoming"]
+
+
 @pytest.mark.usefixtures("plans_in_every_status")
 def test_status_filter_uses_the_effective_status(manager):
     assert get_item_values(manager.get("/plans?status=closed"), "product") == ["Ended"]
