@@ -11,6 +11,8 @@ import { Text } from '../../widgets/Text';
 
 // At normal text size three tiles fit a 320 dp screen; larger text wraps them.
 const MIN_TILE_WIDTH = 88;
+// Beyond this, a 390 dp screen would have room for only one tile on a line.
+const MAX_TILE_SCALE = 1.6;
 
 const CountTile = ({ label, count, icon, isAlert = false, onPress }) => {
   const format = useFormat();
@@ -19,7 +21,7 @@ const CountTile = ({ label, count, icon, isAlert = false, onPress }) => {
     <Card
       aria-label={`${label}: ${format.number(count)}`}
       onPress={onPress}
-      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * Math.min(fontScale, MAX_TILE_SCALE) }]}
     >
       <View style={styles.figure}>
         <Text variant="title" color={isAlert ? 'error' : 'text'}>

@@ -5,7 +5,7 @@ import { colors, spacing, TOUCH_TARGET_SIZE } from '../../globalStyles';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { useCellStyles } from './columns';
+import { useTableLayout } from './columns';
 
 const REVERSED_ORDERS = { asc: 'desc', desc: 'asc' };
 
@@ -16,7 +16,7 @@ const REVERSED_ORDERS = { asc: 'desc', desc: 'asc' };
  */
 export const TableHeader = ({ columns, sort, onSort }) => {
   const { t } = useTranslation();
-  const cellStyles = useCellStyles(columns);
+  const { cellStyles, isList } = useTableLayout(columns);
 
   return (
     <View style={styles.header}>
@@ -29,13 +29,12 @@ export const TableHeader = ({ columns, sort, onSort }) => {
             key={key}
             aria-label={t(`common.sort.${isSorted ? sort.sortOrder : 'by'}`, { label })}
             onPress={() => onSort({ sortBy: key, sortOrder })}
-            style={[styles.cell, cellStyles[index]]}
+            style={[styles.cell, isList ? styles.listCell : cellStyles[index]]}
           >
             <View style={styles.label}>
               <Text
                 variant={isSorted ? 'captionStrong' : 'captionMedium'}
                 color={isSorted ? 'text' : 'secondaryText'}
-                maxFontSizeMultiplier={1.3}
                 style={[styles.text, index > 0 && styles.figureText]}
               >
                 {label}
@@ -64,6 +63,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   cell: { justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
+  listCell: { marginRight: spacing.lg, maxWidth: '100%' },
   label: { alignItems: 'center', flexDirection: 'row', gap: 2, maxWidth: '100%' },
   text: { flexShrink: 1 },
   figureText: { textAlign: 'right' },

@@ -5,7 +5,7 @@ import { colors, spacing } from '../../globalStyles';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { useCellStyles } from './columns';
+import { useTableLayout } from './columns';
 
 const MISSING_TEXT = '–';
 
@@ -17,6 +17,17 @@ const getTextProps = ({ text, isStrong, warning }) => {
 
 // A figure may wrap between words, but shrinks instead of breaking inside a number.
 const countLines = ({ text }) => (text?.includes(' ') ? 2 : 1);
+
+const NameCell = ({ cell }) => (
+  <View style={styles.name}>
+    <Text variant="bodyMedium">{cell.text}</Text>
+    {Boolean(cell.detail) && (
+      <Text variant="caption" color="secondaryText">
+        {cell.detail}
+      </Text>
+    )}
+  </View>
+);
 
 const Figure = ({ cell }) => (
   <View style={styles.figure}>
@@ -38,8 +49,9 @@ const Figure = ({ cell }) => (
  */
 export const TableRow = ({ columns, row, index: rowIndex, onPress }) => {
   const { t } = useTranslation();
-  const cellStyles = useCellStyles(columns);
+  const { cellStyles, isList } = useTableLayout(columns);
   const cells = columns.map(({ key, label, getCell }) => ({ key, label, ...getCell(row) }));
+  const [nameCell, ...figureCells] = cells;
   const Container = onPress ? Touchable : View;
   const description = cells
     .flatMap(({ label, text, detail, warning }, index) => [
@@ -58,14 +70,17 @@ export const TableRow = ({ columns, row, index: rowIndex, onPress }) => {
       onPress={onPress}
       style={[styles.row, rowIndex % 2 === 0 && styles.stripe]}
     >
-      {cells.map((cell, index) => (
-        <View key={cell.key} style={cellStyles[index]}>
-          {index === 0 ? <Text variant="bodyMedium">{cell.text}</Text> : <Figure cell={cell} />}
-          {Boolean(cell.detail) && (
+      <View style={isList ? styles.listLine : cellStyles[0]}>
+        <NameCell cell={nameCell} />
+      </View>
+      {figureCells.map((cell, index) => (
+        <View key={cell.key} style={isList ? styles.listLine : cellStyles[index + 1]}>
+          {isList && (
             <Text variant="caption" color="secondaryText">
-              {cell.detail}
+              {cell.label}
             </Text>
           )}
+          <Figure cell={cell} />
         </View>
       ))}
     </Container>
@@ -84,6 +99,15 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   stripe: { backgroundColor: colors.tableStripe },
+  listLine: {
+    alignItems: 'center',
+    columnGap: spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    width: '100%',
+  },
+  name: { maxWidth: '100%' },
   figure: { alignItems: 'center', flexDirection: 'row', gap: 2, maxWidth: '100%' },
   figureText: { flexShrink: 1, fontVariant: ['tabular-nums'], textAlign: 'right' },
 });

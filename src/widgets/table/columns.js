@@ -13,7 +13,7 @@ import { spacing } from '../../globalStyles';
  *
  * @typedef {object} Cell
  * @property {?string} text A missing text shows a dash.
- * @property {string} [detail] A second line.
+ * @property {string} [detail] A second line, in the first column.
  * @property {boolean} [isStrong]
  * @property {string} [warning] Flags the cell; screen readers read it out.
  */
@@ -25,10 +25,11 @@ export const MAX_WIDTH_SCALE = 1.3;
 
 /**
  * Returns the style of each column's cells. Where the columns do not fit side by side, the first
- * takes a line of its own and the second takes the free width under it.
+ * takes a line of its own and the second takes the free width under it. Text too large for any
+ * columns makes `isList` true: each figure then has a line of its own, beside its label.
  * @param {Column[]} columns
  */
-export const useCellStyles = columns => {
+export const useTableLayout = columns => {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const requiredWidth = columns.reduce(
     (sum, { width }) => sum + (width ?? MIN_FIRST_COLUMN_WIDTH),
@@ -36,11 +37,12 @@ export const useCellStyles = columns => {
   );
   const isStacked = requiredWidth * fontScale > windowWidth - HORIZONTAL_INSET;
 
-  return columns.map(({ width }, index) => {
+  const cellStyles = columns.map(({ width }, index) => {
     if (index === 0) return isStacked ? styles.fullWidth : styles.flexible;
     if (index === 1 && isStacked) return styles.lineStart;
-    return [styles.fixed, { width: width * Math.min(fontScale, MAX_WIDTH_SCALE) }];
+    return [styles.fixed, { width: width * fontScale }];
   });
+  return { cellStyles, isList: fontScale > MAX_WIDTH_SCALE };
 };
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import { expect, test } from '@playwright/test';
 import { i18n } from '../../../src/localization/i18n';
 import { openApp } from '../../e2e/support/app';
 import { enlargeResponses, STATE_HANDLERS } from './responses';
-import { scaleText, TEXT_SCALE } from './textScale';
+import { overrideFontScale, scaleText, TEXT_SCALE } from './textScale';
 
 const SETTLE_DELAY_MS = 500;
 const MAX_PAGE_HEIGHT = 2400;
@@ -35,6 +35,7 @@ const createContext = async ({ page, request, locale }, name, role) => {
   const language = locale.slice(0, 2);
   const directoryName = TEXT_SCALE > 1 ? `${language}-large` : language;
   if (language === 'es') await enlargeResponses(page);
+  if (TEXT_SCALE > 1) await overrideFontScale(page);
 
   /** Saves the screen. `isWhole` lengthens the viewport to show what scrolls. */
   const capture = async (state, { isWhole = false, isLoading = false } = {}) => {

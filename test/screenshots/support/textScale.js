@@ -11,11 +11,20 @@ const SCALE_LIMITS = [
   [0, 1.3],
 ];
 
+/** Makes `useWindowDimensions` report the scale. react-native-web has a constant 1 for it. */
+export const overrideFontScale = page =>
+  page.route('**/assets/*.js', async route => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll('fontScale:1,', `fontScale:${TEXT_SCALE},`);
+    await route.fulfill({ response, body });
+  });
+
 export const scaleText = page =>
   page.evaluate(
     ([textScale, scaleLimits]) => {
       // Tab labels, avatars, icons and chart labels keep their size on a phone.
-      const selector = ':is([dir=auto], input, textarea):not([data-scaled], [role=tab] *, svg *)';
+      const selector =
+        ':is([dir=auto], [dir=auto] span, input, textarea):not([data-scaled], [role=tab] *, svg *)';
       [...document.querySelectorAll(selector)]
         .filter(element => !element.closest('[aria-hidden=true]'))
         .forEach(element => {
