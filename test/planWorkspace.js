@@ -16,5 +16,5 @@ export const openPlan = async workspace => {
   await renderApp(workspace);
   if (workspace.plan.status !== 'active') await pressLabel('Plans');
   await pressText(workspace.plan.product);
-  await screen.findByText(/ · North Line · /);
+  await screen.findByText(/^North Line · All stores · /);
 };

@@ -93,7 +93,7 @@ definePageScenes('plan-stores', {
 defineScene('plan-store', ['manager'], async context => {
   const { page, t, capture } = context;
   await openPlan(context);
-  await pressButton(page, t('sales.stores.show'), { exact: true });
+  await pressButton(page, t('sales.stores.flaggedCount', { count: 2, amount: 2 }));
   await capture('flagged-stores');
   await pressButton(page, /^Market Square/);
   await capture('', { isWhole: true });

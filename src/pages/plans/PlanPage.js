@@ -14,12 +14,13 @@ import { ResourceContent } from '../common/ScrollContent';
 import { PlanUploadsCard } from '../imports/PlanUploadsCard';
 import { UploadSalesButton } from '../imports/UploadSalesButton';
 import { AddEntryButton } from '../sales/AddEntryButton';
+import { EntriesCard, FailedEntriesCard } from '../sales/EntriesCard';
+import { FlaggedStoresCard } from '../sales/FlaggedStoresCard';
+import { SalesChartCard } from '../sales/SalesChartCard';
+import { StoreTotalsCard } from '../sales/StoreTotalsCard';
 import { PlanSummary } from './PlanSummary';
 import { usePlanActions } from './usePlanActions';
 import { usePlanText } from './usePlanText';
-import { EntriesCard, FailedEntriesCard } from '../sales/EntriesCard';
-import { SalesChartCard } from '../sales/SalesChartCard';
-import { StoreTotalsCard } from '../sales/StoreTotalsCard';
 
 const MENU_ACTION_NAMES = {
   draft: ['copy', 'delete'],
@@ -102,6 +103,7 @@ export const PlanPage = ({ route }) => {
             {status !== 'draft' && (
               <>
                 <FailedEntriesCard planId={planId} />
+                <FlaggedStoresCard planId={planId} />
                 <SalesChartCard plan={plan} />
                 <StoreTotalsCard plan={plan} />
                 <EntriesCard planId={planId} hasFailedEntries={false} />

@@ -15,6 +15,7 @@ import { PlanBar } from './PlanBar';
 import { usePlanText } from './usePlanText';
 
 const MISSING_VALUE = '–';
+const MIN_FORECAST_DAYS = 3;
 
 const hasPlanStarted = plan => plan.status !== 'draft' && plan.elapsedDays > 0;
 
@@ -65,7 +66,8 @@ const CoverageNote = ({ plan }) => {
     if (lastEntryDate < addDays(today, -1) && lastEntryDate < plan.endDate) {
       return t('plans.coverage.through', { date: format.date(lastEntryDate) });
     }
-    return !hasEnded && plan.forecastPercent === null && t('plans.coverage.noForecast');
+    const canGetForecast = !hasEnded && plan.totalDays >= MIN_FORECAST_DAYS;
+    return canGetForecast && plan.forecastPercent === null && t('plans.coverage.noForecast');
   };
   const message = hasPlanStarted(plan) && getMessage();
 
@@ -113,6 +115,7 @@ const PaceCaptions = ({ plan }) => {
 export const PlanSummary = ({ plan }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const { describePeriod } = usePlanText();
   const isDraft = plan.status === 'draft';
   const target = format.amount(plan.target, plan);
 
@@ -127,7 +130,9 @@ export const PlanSummary = ({ plan }) => {
         </View>
         <Text color="secondaryText">
           {!isDraft && <Text variant="bodyStrong">{format.value(plan.actual, plan)} </Text>}
-          {isDraft ? t('plans.form.target') : t('plans.ofTarget', { target })}
+          {isDraft
+            ? format.details(t('plans.form.target'), describePeriod(plan))
+            : t('plans.ofTarget', { target })}
         </Text>
       </View>
       <QueuedSalesNote plan={plan} />

@@ -116,7 +116,7 @@ describe('actions', () => {
     await chooseMenuAction('Copy to next period');
     await pressText('Save draft');
 
-    expect(await screen.findByText('1–30 April · North Line · All stores')).toBeOnTheScreen();
+    expect(await screen.findByText('North Line · All stores · 1–30 April')).toBeOnTheScreen();
   });
 });
 
@@ -129,6 +129,19 @@ describe('form', () => {
 
     await screen.findByText('Plan published');
     expect(workspace.api.getCalls('createPlan')).toHaveLength(1);
+  });
+
+  test('a retry after a failed request sends the same id', async () => {
+    const { api } = await fillNewPlan();
+    api.intercept('createPlan', () => buildErrorResponse(500, 'server_error'));
+
+    await pressText('Save draft');
+    await waitFor(() => expect(api.getCalls('createPlan')).toHaveLength(1));
+    await pressText('Save draft');
+
+    await waitFor(() => expect(api.getCalls('createPlan')).toHaveLength(2));
+    const [firstId, secondId] = api.getCalls('createPlan').map(({ body }) => body.id);
+    expect([firstId, secondId]).toEqual([expect.any(String), firstId]);
   });
 
   test('a plan that could not be published opens as a draft', async () => {

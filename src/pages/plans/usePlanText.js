@@ -17,9 +17,9 @@ export const usePlanText = () => {
   return {
     describePeriod,
 
-    /** "1–31 March · North Line · All stores" */
+    /** "North Line · All stores · 1–31 March" */
     describeScope: plan =>
-      format.details(describePeriod(plan), plan.chainName, plan.storeName ?? t('plans.allStores')),
+      format.details(plan.chainName, plan.storeName ?? t('plans.allStores'), describePeriod(plan)),
 
     /** "13 days left", "Starts in 3 days", "Open until 9 Apr" or "Closed"; nothing for a draft. */
     describeTiming: plan => {

@@ -33,6 +33,7 @@ export const EntriesPage = ({ route }) => {
   const { options } = useStoreOptions(canChooseStore && plan.chainId);
   const { list, items } = useEntries({ planId, storeId: store?.id, ...period, includeVoided });
   const isFiltered = Boolean(period || (planId && store));
+  const selectedDay = period?.startDate === period?.endDate ? period?.startDate : undefined;
 
   const selectStore = id =>
     setStore(id && { id, name: options.find(({ value }) => value === id).label });
@@ -66,7 +67,7 @@ export const EntriesPage = ({ route }) => {
 
   const footer = plan && getPlanStatus(plan, today) === 'active' && (
     <ActionBar>
-      <AddEntryButton planId={planId} store={store} date={period?.startDate} />
+      <AddEntryButton planId={planId} store={store} date={selectedDay} />
     </ActionBar>
   );
 

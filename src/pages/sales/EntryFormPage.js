@@ -86,6 +86,7 @@ export const EntryFormPage = withPlan(({ plan, navigation, route }) => {
         label={t('chains.store.title')}
         icon="store-outline"
         resource={stores}
+        hasDetail
         fallbackText={givenStore?.name}
         disabled={Boolean(plan.storeId)}
         rules={{ validate: id => Boolean(id && getStoreName(id)) || t('sales.form.storeRequired') }}

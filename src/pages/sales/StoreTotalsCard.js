@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { salesApi } from '../../api/salesApi';
-import { spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedList } from '../../hooks/useResource';
 import { ROUTES } from '../../navigation/routes';
-import { Banner } from '../../widgets/Banner';
 import { Card } from '../../widgets/Card';
 import { CardNote } from '../../widgets/CardNote';
 import { SectionHeader } from '../../widgets/SectionHeader';
@@ -17,17 +14,15 @@ import { useStoreTable } from './useStoreTable';
 
 const MAX_ROW_COUNT = 5;
 
-/** The first rows of the per-store table, and how many stores to call. */
+/** The first rows of the per-store table. */
 export const StoreTotalsCard = ({ plan }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const { list, headerProps, renderRow } = useStoreTable(plan);
-  // The unsorted list keeps the counts on screen while another order loads.
-  const counts = usePagedList(salesApi.endpoints.listStoreTotals, { planId: plan.id }).data;
-  const { storeCount, noRecentFiguresCount: count } = counts ?? {};
-  const openTable = params =>
-    navigation.navigate(ROUTES.PLAN_STORES, { planId: plan.id, ...params });
+  // The unsorted list keeps the count on screen while another order loads.
+  const { storeCount } =
+    usePagedList(salesApi.endpoints.listStoreTotals, { planId: plan.id }).data ?? {};
 
   return (
     <Card isFlush>
@@ -35,19 +30,8 @@ export const StoreTotalsCard = ({ plan }) => {
         isInset
         title={t('chains.stores')}
         actionLabel={storeCount > 1 && t('sales.stores.all', { amount: format.number(storeCount) })}
-        onAction={() => openTable()}
+        onAction={() => navigation.navigate(ROUTES.PLAN_STORES, { planId: plan.id })}
       />
-      {count > 0 && (
-        <View style={styles.banner}>
-          <Banner
-            tone="warning"
-            icon="alert"
-            message={t('sales.stores.flaggedCount', { count, amount: format.number(count) })}
-            actionLabel={t('sales.stores.show')}
-            onAction={() => openTable({ hasNoRecentFigures: true })}
-          />
-        </View>
-      )}
       {storeCount === 0 && <CardNote>{t('sales.stores.empty')}</CardNote>}
       {storeCount > 0 && <TableHeader {...headerProps} />}
       {list.data === undefined && <LoadState isCompact resource={list} />}
@@ -55,7 +39,3 @@ export const StoreTotalsCard = ({ plan }) => {
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-});

@@ -16,7 +16,7 @@ import {
 const openForm = async workspace => {
   await openPlan(workspace);
   await pressText('Add sales entry');
-  await screen.findByLabelText('Store: Store 12');
+  await screen.findByLabelText(/^Store: Store 12/);
   return workspace;
 };
 
@@ -93,7 +93,7 @@ test('the form remembers the last store', async () => {
 
   await pressText('Add sales entry');
 
-  expect(await screen.findByLabelText('Store: Harbour Road')).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Store: Harbour Road/)).toBeOnTheScreen();
 });
 
 describe('checks before queueing', () => {

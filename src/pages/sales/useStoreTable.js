@@ -50,7 +50,7 @@ const useColumns = (plan, rows) => {
     {
       key: 'sharePercent',
       label: t('sales.stores.share'),
-      width: 56,
+      width: 60,
       getCell: ({ sharePercent }) => ({
         text: sharePercent === null ? null : format.percent(sharePercent),
       }),

@@ -3,8 +3,8 @@ import { Line, Rect } from 'react-native-svg';
 
 import { colors } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
-import { ChartAxes, ChartLabel } from './ChartAxes';
-import { clampLabelCenter, getBucketCenter } from './layout';
+import { ChartAxes, ChartLabel, LineLabel } from './ChartAxes';
+import { clampLabelCenter, estimateLabelWidth, getBucketCenter, LINE_LABEL_GAP } from './layout';
 import { LINE_STYLES } from './lineStyles';
 
 const MAX_BAR_WIDTH = 44;
@@ -52,18 +52,33 @@ const Bar = ({ bucket, layout: { x, y, width: chartWidth }, fill }) => {
   );
 };
 
-const TargetLine = ({ value, layout: { x, y } }) => {
+/** The label stands at the line's right end, above the line and any bars there. */
+const TargetLine = ({ value, label, buckets, layout: { x, y } }) => {
   const [left, right] = x.range();
-  return <Line x1={left} x2={right} y1={y(value)} y2={y(value)} {...LINE_STYLES.target} />;
+  const labelLeft = right - estimateLabelWidth(label);
+  const valuesUnderLabel = buckets
+    .filter(({ endOffset }) => x(endOffset) > labelLeft)
+    .map(bucket => bucket.value ?? 0);
+
+  return (
+    <>
+      <Line x1={left} x2={right} y1={y(value)} y2={y(value)} {...LINE_STYLES.target} />
+      <LineLabel x={right} y={y(Math.max(value, ...valuesUnderLabel)) - LINE_LABEL_GAP}>
+        {label}
+      </LineLabel>
+    </>
+  );
 };
 
-export const BarPlot = memo(({ series, layout, barTarget }) => (
+export const BarPlot = memo(({ series, layout, barTarget, targetLabel }) => (
   <>
     <ChartAxes series={series} layout={layout} />
     {series.buckets.map(bucket => (
       <Bar key={bucket.startDate} bucket={bucket} layout={layout} fill={colors.chartSeries} />
     ))}
-    {barTarget > 0 && <TargetLine value={barTarget} layout={layout} />}
+    {barTarget > 0 && (
+      <TargetLine value={barTarget} label={targetLabel} buckets={series.buckets} layout={layout} />
+    )}
   </>
 ));
 

@@ -19,6 +19,8 @@ const LABEL_STEPS = {
   month: [3, 6, 12, 18],
 };
 
+const END_LABEL_SPACING = 1.2;
+
 export const ChartLabel = props => (
   <SvgText
     fill={colors.secondaryText}
@@ -27,6 +29,14 @@ export const ChartLabel = props => (
     textAnchor="middle"
     {...props}
   />
+);
+
+/** Names a line at its right end. An outline in the card's colour keeps grid lines off the text. */
+export const LineLabel = props => (
+  <>
+    <ChartLabel textAnchor="end" stroke={colors.surface} strokeWidth={3} {...props} />
+    <ChartLabel textAnchor="end" {...props} />
+  </>
 );
 
 const buildDateTicks = ({ unit, buckets }, { x, width }, format) => {
@@ -39,14 +49,18 @@ const buildDateTicks = ({ unit, buckets }, { x, width }, format) => {
   const minStep = labelWidth / ((right - left) / buckets.length);
   const step = LABEL_STEPS[unit].find(candidate => candidate >= minStep) ?? buckets.length;
 
+  const lastIndex = buckets.length - 1;
+  // The last bucket always has a label, which is moved inside the chart and so needs more room.
+  const hasLabel = index =>
+    index === lastIndex || (index % step === 0 && lastIndex - index >= minStep * END_LABEL_SPACING);
+
   return buckets
-    .filter((_, index) => index % step === 0)
+    .filter((_, index) => hasLabel(index))
     .map(bucket => ({
       key: bucket.startDate,
       label: formatLabel(bucket),
       center: getBucketCenter(bucket, x),
-    }))
-    .filter(({ center, label }) => clampLabelCenter(center, label, width) >= center);
+    }));
 };
 
 export const ChartAxes = ({ series, layout }) => {

@@ -1,9 +1,11 @@
 import { area } from 'd3-shape';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Circle, Line, Path } from 'react-native-svg';
 
 import { colors } from '../../globalStyles';
-import { ChartAxes } from './ChartAxes';
+import { ChartAxes, LineLabel } from './ChartAxes';
+import { AXIS_FONT_SIZE, estimateLabelWidth, LINE_LABEL_GAP } from './layout';
 import { LINE_STYLES } from './lineStyles';
 
 const Dot = ({ point, layout: { x, y }, fill }) => (
@@ -17,7 +19,23 @@ const Dot = ({ point, layout: { x, y }, fill }) => (
   />
 );
 
+/** Names the line from the origin to `endTotal`. A label with no room below it goes above. */
+const TotalLineLabel = ({ label, endTotal, isBelow, layout: { x, y } }) => {
+  const [left, right] = x.range();
+  const totalAtLabelStart = endTotal * (1 - estimateLabelWidth(label) / (right - left));
+  const baselineBelow = y(totalAtLabelStart) + LINE_LABEL_GAP + AXIS_FONT_SIZE;
+  return (
+    <LineLabel
+      x={right}
+      y={isBelow && baselineBelow < y(0) ? baselineBelow : y(endTotal) - LINE_LABEL_GAP}
+    >
+      {label}
+    </LineLabel>
+  );
+};
+
 export const RunningTotalPlot = memo(({ series, layout, target, forecast }) => {
+  const { t } = useTranslation();
   const { x, y } = layout;
   const { points, dayCount } = series;
   const totalArea = area()
@@ -32,6 +50,7 @@ export const RunningTotalPlot = memo(({ series, layout, target, forecast }) => {
   });
   // Figures dated in the future are left out of the forecast, as on the server.
   const forecastStart = forecast && points.findLast(({ offset }) => offset <= forecast.offset);
+  const isAboveTarget = (forecast?.value ?? points.at(-1).total) > target;
 
   return (
     <>
@@ -43,6 +62,22 @@ export const RunningTotalPlot = memo(({ series, layout, target, forecast }) => {
       )}
       <Path d={totalArea.lineY1()(points)} {...LINE_STYLES.actual} />
       <Dot point={points.at(-1)} layout={layout} fill={colors.info} />
+      {target > 0 && (
+        <TotalLineLabel
+          label={t('sales.chart.target')}
+          endTotal={target}
+          isBelow={isAboveTarget}
+          layout={layout}
+        />
+      )}
+      {forecast && (
+        <TotalLineLabel
+          label={t('sales.chart.forecast')}
+          endTotal={forecast.value}
+          isBelow={!isAboveTarget}
+          layout={layout}
+        />
+      )}
     </>
   );
 });

@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, TOUCH_TARGET_SIZE } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
-import { Button } from '../Button';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { BarPlot, BarSelection } from './BarPlot';
-import { ChartLegend } from './ChartLegend';
 import { ChartSurface } from './ChartSurface';
 import { buildLayout, CHART_HEIGHT } from './layout';
 import { RunningTotalPlot, RunningTotalSelection } from './RunningTotalPlot';
@@ -18,20 +17,19 @@ const Readout = ({ label, value, onOpen }) => {
   const { t } = useTranslation();
   return (
     <View style={styles.readout}>
-      <View style={styles.readoutText}>
-        <Text variant="caption" color="secondaryText">
-          {label}
-        </Text>
-        <Text variant="bodyStrong">{value}</Text>
-      </View>
+      <Text variant="caption" color="secondaryText" style={styles.readoutText}>
+        {label} · <Text variant="captionStrong">{value}</Text>
+      </Text>
       {onOpen && (
-        <Button
-          variant="text"
-          label={t('sales.chart.entries')}
+        <Touchable
           aria-label={`${t('sales.chart.entries')}: ${label}`}
           onPress={onOpen}
           style={styles.readoutAction}
-        />
+        >
+          <Text variant="captionStrong" color="primary">
+            {t('sales.chart.entries')}
+          </Text>
+        </Touchable>
       )}
     </View>
   );
@@ -46,7 +44,6 @@ const Readout = ({ label, value, onOpen }) => {
  * @param {{offset: number, value: number}} [props.forecast] Its start, and the total it reaches.
  */
 export const SalesChart = ({ series, isRunningTotal, measure, target, forecast, onOpenPeriod }) => {
-  const { t } = useTranslation();
   const format = useFormat();
   const text = useChartText(series, measure);
   const [width, setWidth] = useState(0);
@@ -75,13 +72,6 @@ export const SalesChart = ({ series, isRunningTotal, measure, target, forecast, 
       endDate: bucket.endDate,
     });
 
-  const legendItems = isRunningTotal
-    ? [
-        target && { line: 'target', label: t('sales.chart.target') },
-        forecast && { line: 'forecast', label: t('sales.chart.forecast') },
-      ]
-    : [target && { line: 'target', label: text.describeBarTarget(barTarget) }];
-
   const plot = isRunningTotal ? (
     <>
       <RunningTotalPlot series={series} layout={layout} target={target} forecast={forecast} />
@@ -91,13 +81,18 @@ export const SalesChart = ({ series, isRunningTotal, measure, target, forecast, 
     </>
   ) : (
     <>
-      <BarPlot series={series} layout={layout} barTarget={barTarget} />
+      <BarPlot
+        series={series}
+        layout={layout}
+        barTarget={barTarget}
+        targetLabel={target && text.describeBarTarget(barTarget)}
+      />
       <BarSelection bucket={bucket} layout={layout} />
     </>
   );
 
   return (
-    <View style={styles.chart}>
+    <View>
       <Readout {...readout} onOpen={canOpenPeriod && openPeriod} />
       <View
         testID="chart-frame"
@@ -118,15 +113,26 @@ export const SalesChart = ({ series, isRunningTotal, measure, target, forecast, 
           </ChartSurface>
         )}
       </View>
-      <ChartLegend items={legendItems.filter(Boolean)} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  chart: { gap: spacing.xs },
   frame: { height: CHART_HEIGHT },
-  readout: { alignItems: 'center', flexDirection: 'row', minHeight: TOUCH_TARGET_SIZE },
-  readoutText: { flex: 1 },
-  readoutAction: { marginRight: -spacing.md },
+  // The touch target overlaps the chart's top margin.
+  readout: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    marginBottom: -spacing.sm,
+    minHeight: TOUCH_TARGET_SIZE,
+    zIndex: 1,
+  },
+  readoutText: { flex: 1, marginVertical: spacing.sm },
+  readoutAction: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE,
+  },
 });

@@ -1,6 +1,6 @@
 import { colors } from '../../globalStyles';
 
-/** The SVG props of each line, shared by the plots and the legend. */
+/** The SVG props of each line. */
 export const LINE_STYLES = {
   actual: { stroke: colors.info, strokeWidth: 2.5, strokeLinejoin: 'round', fill: 'none' },
   target: { stroke: colors.text, strokeWidth: 1, strokeDasharray: '4 3', fill: 'none' },

@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { roundEstimate } from '../../utilities/plans';
 
+// A longer amount would not fit inside the chart on a narrow phone.
+const MIN_COMPACT_TARGET = 1e6;
+
 /** Returns the functions that put `series` into words. A readout is `{label, value}`. */
 export const useChartText = (series, measure) => {
   const { t } = useTranslation();
@@ -28,8 +31,13 @@ export const useChartText = (series, measure) => {
       value: formatEstimate(value),
     }),
 
-    describeBarTarget: value =>
-      t(`sales.chart.barTarget.${unit}`, { amount: formatEstimate(value) }),
+    describeBarTarget: value => {
+      const amount =
+        value < MIN_COMPACT_TARGET
+          ? format.value(roundEstimate(value, measure), measure)
+          : format.compact(value);
+      return t(`sales.chart.barTarget.${unit}`, { amount });
+    },
 
     describeSeries: () => {
       const highestValue = Math.max(...buckets.map(({ value }) => value ?? 0));

@@ -10,6 +10,7 @@ const MAX_NAMED_OPTION_COUNT = 2;
 /**
  * Picks from `options`: one, or several if the form's value is an array.
  * @param {string} [props.fallbackText] Shown for a value that `options` lacks, such as a closed store.
+ * @param {boolean} [props.hasDetail] Shows the chosen option's `detail` after its label.
  */
 export const SelectField = ({
   name,
@@ -17,6 +18,7 @@ export const SelectField = ({
   options,
   emptyContent,
   fallbackText,
+  hasDetail = false,
   onChange,
   ...boxProps
 }) => {
@@ -24,7 +26,9 @@ export const SelectField = ({
   const { field, fieldState } = useController({ name, rules });
   const [isOpen, setIsOpen] = useState(false);
   const values = new Set([field.value].flat());
-  const labels = options.filter(({ value }) => values.has(value)).map(({ label }) => label);
+  const labels = options
+    .filter(({ value }) => values.has(value))
+    .map(({ label, detail }) => (hasDetail && detail ? `${label} · ${detail}` : label));
   const text =
     labels.length > MAX_NAMED_OPTION_COUNT
       ? t('common.selectedCount', { count: labels.length })
