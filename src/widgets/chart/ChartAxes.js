@@ -39,7 +39,7 @@ export const LineLabel = props => (
   </>
 );
 
-const buildDateTicks = ({ unit, buckets }, { x, width }, format) => {
+const buildDateTicks = ({ unit, buckets }, { x }, format) => {
   const formatLabel = ({ startDate }) =>
     unit === 'month'
       ? format.date(startDate, 'shortMonth', true)
