@@ -37,7 +37,7 @@ def add_tasks(session: Session, tenant: DemoTenant) -> None:
         for store in stores:
             # Some tasks start late enough to be submitted after their due date.
             lead_time = timedelta(days=tenant.random.randint(1, 4))
-            start_date = min(due_date - lead_time, tenant.get_date(-3))
+            start_date = min(due_date - lead_time, tenant.get_date(-4))
             task = Task(
                 org_id=store.org_id,
                 chain_id=store.chain_id,
