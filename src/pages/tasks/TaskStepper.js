@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radius, spacing } from '../../globalStyles';
 import { Icon } from '../../widgets/Icon';
@@ -7,6 +7,8 @@ import { Text } from '../../widgets/Text';
 import { buildTaskSteps } from './taskSteps';
 
 const MARKER_SIZE = 26;
+// Above this text size, four labels no longer fit side by side.
+const MAX_HORIZONTAL_FONT_SCALE = 1.15;
 const DONE_MARKER = { icon: 'check', color: colors.onTrackBar };
 const ACTIVE_MARKER = { icon: 'circle', iconSize: 12, color: colors.info };
 const CURRENT_MARKERS = {
@@ -30,36 +32,36 @@ const Marker = ({ status, state }) => {
 };
 
 /** The line between `step` and `nextStep`. Beyond either end it is only a spacer. */
-const Connector = ({ step, nextStep }) => {
+const Connector = ({ step, nextStep, style }) => {
   const isDone = step?.state === 'done' && !['upcoming', undefined].includes(nextStep?.state);
   const color = isDone && nextStep.status !== 'cancelled' ? colors.onTrackBar : colors.border;
-  return <View style={[styles.connector, step && nextStep && { backgroundColor: color }]} />;
+  return <View style={[style, step && nextStep && { backgroundColor: color }]} />;
 };
 
 export const TaskStepper = ({ status, pastStatuses }) => {
   const { t } = useTranslation();
   const steps = buildTaskSteps(status, pastStatuses);
+  const { fontScale } = useWindowDimensions();
+  const layout = fontScale > MAX_HORIZONTAL_FONT_SCALE ? verticalStyles : horizontalStyles;
 
   return (
     <View
       accessible
       role="img"
       aria-label={t('tasks.statusLabel', { status: t(`tasks.statuses.${status}`) })}
-      style={styles.stepper}
+      style={layout.stepper}
     >
       {steps.map((step, index) => (
-        <View key={step.status} style={styles.step}>
-          <View style={styles.track}>
-            <Connector step={steps[index - 1]} nextStep={step} />
+        <View key={step.status} style={layout.step}>
+          <View style={layout.track}>
+            <Connector step={steps[index - 1]} nextStep={step} style={layout.connector} />
             <Marker {...step} />
-            <Connector step={step} nextStep={steps[index + 1]} />
+            <Connector step={step} nextStep={steps[index + 1]} style={layout.connector} />
           </View>
           <Text
             variant={step.state === 'current' ? 'captionStrong' : 'caption'}
             color={step.state === 'current' ? 'text' : 'secondaryText'}
-            // Four labels share the width; the line under the stepper repeats the status at any size.
-            maxFontSizeMultiplier={1}
-            style={styles.label}
+            style={layout.label}
           >
             {t(`tasks.statuses.${step.status}`)}
           </Text>
@@ -70,10 +72,6 @@ export const TaskStepper = ({ status, pastStatuses }) => {
 };
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', marginHorizontal: -spacing.md },
-  step: { flex: 1, gap: 6 },
-  track: { alignItems: 'center', flexDirection: 'row' },
-  connector: { flex: 1, height: 2 },
   marker: {
     alignItems: 'center',
     borderRadius: radius.pill,
@@ -82,5 +80,20 @@ const styles = StyleSheet.create({
     width: MARKER_SIZE,
   },
   upcomingMarker: { borderColor: colors.inputOutline, borderWidth: 2 },
+});
+
+const horizontalStyles = StyleSheet.create({
+  stepper: { flexDirection: 'row', marginHorizontal: -spacing.md },
+  step: { flex: 1, gap: 6 },
+  track: { alignItems: 'center', flexDirection: 'row' },
+  connector: { flex: 1, height: 2 },
   label: { fontSize: 12, textAlign: 'center' },
+});
+
+const verticalStyles = StyleSheet.create({
+  stepper: { marginVertical: -spacing.xs },
+  step: { flexDirection: 'row', gap: spacing.md },
+  track: { alignItems: 'center' },
+  connector: { flex: 1, minHeight: spacing.sm, width: 2 },
+  label: { alignSelf: 'center', flex: 1 },
 });
