@@ -58,6 +58,8 @@ defineScene('tasks--empty', [], async context => {
   await openApp(context.page, (await createManager(context.request)).email);
   await openTasks(context);
   await context.capture();
+  await pressButton(context.page, context.t('tasks.add'));
+  await context.capture('form');
 });
 
 definePageScenes('task', {
@@ -97,6 +99,9 @@ defineScene('task-form', ['manager', 'coordinator'], async context => {
   await capture('errors', { isWhole: true });
   await fillField(page, t('tasks.form.title'), 'Hay fever counter display');
   if (role === 'manager') await selectOption(page, t('tasks.form.chain'), 'North Line');
+  await pressButton(page, `${t('tasks.form.stores')}:`);
+  await capture('stores');
+  await pressButton(page, t('common.doneSelecting', { count: 0 }));
   await page.getByRole('switch', { name: t('tasks.form.wholeChain') }).click();
   await capture('whole-chain', { isWhole: true });
 });

@@ -55,7 +55,7 @@ export const ConversationPage = ({ navigation, route: { params } }) => {
   return (
     <Page
       title={title}
-      subtitle={format.details(conversation?.storeName, conversation?.chainName)}
+      subtitle={!isDenied && format.details(conversation?.storeName, conversation?.chainName)}
       resource={list}
       headerActions={taskButton}
       footer={!isDenied && footer}

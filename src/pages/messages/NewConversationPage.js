@@ -4,8 +4,10 @@ import { ActivityIndicator } from 'react-native';
 import { contactApi } from '../../api/contactApi';
 import { colors } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
+import { usePermissions } from '../../hooks/useMembership';
 import { usePagedList } from '../../hooks/useResource';
 import { useSearch } from '../../hooks/useSearch';
+import { ROUTES } from '../../navigation/routes';
 import { Avatar } from '../../widgets/Avatar';
 import { EmptyState } from '../../widgets/EmptyState';
 import { ListRow } from '../../widgets/ListRow';
@@ -14,9 +16,10 @@ import { Page } from '../common/Page';
 import { PagedList } from '../common/PagedList';
 import { useDirectConversation } from './useDirectConversation';
 
-export const NewConversationPage = () => {
+export const NewConversationPage = ({ navigation }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const { canInvite } = usePermissions();
   const { search, searchFieldProps } = useSearch();
   const list = usePagedList(contactApi.endpoints.listContacts, { search, excludeSelf: true });
   const [openConversation, openingUid] = useDirectConversation('replace');
@@ -37,6 +40,8 @@ export const NewConversationPage = () => {
             illustration="people"
             title={t('messages.noContacts.title')}
             message={t('messages.noContacts.message')}
+            actionLabel={canInvite && t('team.invite.action')}
+            onAction={() => navigation.navigate(ROUTES.INVITE_FORM)}
           />
         }
         renderItem={({ uid, name, role, chainName }) => (

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useCreateTasksMutation } from '../../api/taskApi';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormat, useToday } from '../../hooks/useFormat';
-import { useMembership } from '../../hooks/useMembership';
+import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { useNotify } from '../../hooks/useNotify';
 import { useChainOptions, useStoreOptions } from '../../hooks/useOptions';
 import { useSubmit } from '../../hooks/useSubmit';
+import { ROUTES } from '../../navigation/routes';
 import { addDays } from '../../utilities/dates';
+import { Banner } from '../../widgets/Banner';
 import { SwitchField } from '../../widgets/form/SwitchField';
 import { FormPage } from '../common/FormPage';
 import { ResourceSelectField } from '../common/ResourceSelectField';
@@ -32,6 +34,7 @@ export const NewTaskPage = ({ navigation, route }) => {
   const today = useToday();
   const { notify } = useNotify();
   const ownChainId = useMembership().chainId;
+  const { canEditChains } = usePermissions();
   const [createTasks] = useCreateTasksMutation();
   const form = useForm({
     defaultValues: {
@@ -76,6 +79,14 @@ export const NewTaskPage = ({ navigation, route }) => {
       onSubmit={submit}
       isSubmitting={isSubmitting}
     >
+      {chains.data?.length === 0 && (
+        <Banner
+          icon="store-outline"
+          message={t('tasks.form.noChains')}
+          actionLabel={canEditChains && t('chains.add')}
+          onAction={() => navigation.navigate(ROUTES.CHAIN_FORM)}
+        />
+      )}
       <TaskFields>
         {!ownChainId && (
           <ResourceSelectField
@@ -101,6 +112,8 @@ export const NewTaskPage = ({ navigation, route }) => {
             label={t('tasks.form.stores')}
             icon="store-outline"
             resource={stores}
+            canSelectAll
+            hint={stores.data?.length === 0 && t('errors.chain_has_no_stores')}
             rules={{ required: t('tasks.form.storesRequired') }}
           />
         )}

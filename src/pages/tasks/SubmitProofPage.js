@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Linking, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, spacing } from '../../globalStyles';
 import { useAction } from '../../hooks/useAction';
 import { useDraftFiles } from '../../hooks/useDraftFiles';
 import { useFormat } from '../../hooks/useFormat';
 import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from '../../utilities/attachments';
+import { Button } from '../../widgets/Button';
 import { Card } from '../../widgets/Card';
 import { Field } from '../../widgets/form/Field';
 import { TextField } from '../../widgets/form/TextField';
@@ -58,6 +59,8 @@ export const SubmitProofPage = ({ route }) => {
     await (source === 'file' ? addFile() : addPhoto(source)).catch(setFileError);
   });
 
+  const [openSettings] = useAction(() => Linking.openSettings());
+
   const submitProof = () => {
     if (isAdding) return;
     if (task.proofRequired && files.length === 0) setFileError({ code: 'proof_required' });
@@ -86,6 +89,9 @@ export const SubmitProofPage = ({ route }) => {
       >
         <SourceButtons disabled={isFull || isAdding} onPress={addProof} />
       </Field>
+      {fileError?.code === 'permission_denied' && (
+        <Button variant="outlined" label={t('tasks.proof.openSettings')} onPress={openSettings} />
+      )}
       {files.length > 0 && (
         <Card>
           <AttachmentList attachments={files} onRemove={removeFile} />

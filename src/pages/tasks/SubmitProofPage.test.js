@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { fillField, pressLabel, pressText } from '../../../test/renderApp';
 import { openTask } from '../../../test/taskWorkspace';
@@ -77,6 +78,15 @@ test('a file can be chosen after camera access is refused', async () => {
   await chooseFile(workspace);
 
   expect(await screen.findByText('count.pdf')).toBeOnTheScreen();
+});
+
+test('a refusal of camera access leads to the phone’s settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await takePhoto(await openProofForm(), new DeviceError('permission_denied', 'Access denied'));
+
+  await pressText('Open Settings');
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
 });
 
 test('no sixth attachment can be added', async () => {

@@ -58,6 +58,24 @@ test('a task needs a store', async () => {
   expect(await screen.findByText('Choose at least one store.')).toBeOnTheScreen();
 });
 
+test('without a chain, the form says that one is needed', async () => {
+  const workspace = await createTaskWorkspace();
+  workspace.chain.archived = true;
+  await openTasksTab(workspace);
+
+  await pressText('New task');
+
+  expect(await screen.findByText(/there is no chain yet/)).toBeOnTheScreen();
+});
+
+test('the store picker selects every listed store at once', async () => {
+  await fillNewTask();
+
+  await selectOptions('Stores', 'Select all', 'Done (2)');
+
+  expect(await screen.findByText('Create 2 tasks')).toBeOnTheScreen();
+});
+
 test('a whole chain gets one task for each store', async () => {
   await fillNewTask();
   await chooseWholeChain();

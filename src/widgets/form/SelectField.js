@@ -17,6 +17,7 @@ export const SelectField = ({
   rules,
   options,
   emptyContent,
+  canSelectAll,
   fallbackText,
   hasDetail = false,
   onChange,
@@ -48,6 +49,7 @@ export const SelectField = ({
           title={boxProps.label}
           options={options}
           emptyContent={emptyContent}
+          canSelectAll={canSelectAll}
           value={field.value}
           onChange={value => {
             field.onChange(value);
