@@ -14,7 +14,10 @@ export const ModeCard = ({ plan, summary, mode, onChange }) => {
   const buildOption = (value, { overlapSum }) => ({
     value,
     label: t(`imports.modes.${value}`),
-    detail: t('imports.modes.change', { before, after: format.amount(overlapSum, plan) }),
+    detail: t(overlapSum === overlapSumBefore ? 'imports.modes.same' : 'imports.modes.change', {
+      before,
+      after: format.amount(overlapSum, plan),
+    }),
   });
   // With no answer required, the default is the mode that leaves the earlier figures as they are.
   const defaultMode = ifReplaced.replacedCount === 0 ? 'replace' : 'add';

@@ -54,6 +54,22 @@ test('a changed column is used by the commit', async () => {
   expect(getCommits(workspace)).toMatchObject([{ valueColumn: 'Net' }]);
 });
 
+test.each([
+  ['week 11.csv', 'Units: Net'],
+  ['week 12.csv', 'Units: Qty'],
+])('after a column change, picking %s shows %s', async (name, expectedLabel) => {
+  const { platform } = await openPreview();
+  await pressLabel('Units: Qty');
+  await pressText('Net');
+  await screen.findByLabelText('Units: Net');
+  platform.filePicker.enqueueResult({ name, content: `${SALES}\nStore 12,2027-03-10,5,3` });
+
+  await pressLabel('Choose another file');
+
+  await screen.findByText('Upload 3 rows');
+  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
 test('an ambiguous number blocks the upload until it is answered', async () => {
   const numberExample = { text: '3.000', withPoint: 3, withComma: 3000 };
   const question = { questions: ['decimal_separator'], decimalSeparator: null, ...NO_SUMMARY };

@@ -8,6 +8,14 @@ const MAX_FILE_BYTES = 10 * 1024 * 1024;
 // The plan or the chain has changed since the preview.
 const STALE_PREVIEW_CODES = ['upload_question_open', 'upload_rows_invalid', 'upload_plan_changed'];
 
+// A file picked again after fixing its rows keeps its columns and products. Saving it in a
+// spreadsheet program can change how its dates and numbers are written, so those are asked anew.
+const omitFormatAnswers = options => ({
+  ...options,
+  dateOrder: undefined,
+  decimalSeparator: undefined,
+});
+
 /**
  * @typedef {object} Upload
  * @property {import('../../platform').LocalFile} [file]
@@ -63,8 +71,9 @@ export const useUpload = ({ id, previewEndpoint, commitEndpoint }) => {
   const [pickFile] = useAction(async () => {
     const file = await filePicker.pickFile({ kind: 'spreadsheet', maxBytes: MAX_FILE_BYTES });
     if (!file) return;
+    const isSameFile = file.name === state.file?.name && !state.previewError;
     updateState({ preview: undefined });
-    loadPreview(file, {});
+    loadPreview(file, isSameFile ? omitFormatAnswers(state.options) : {});
   });
 
   const commit = async fields => {
