@@ -35,7 +35,6 @@ export const TaskFilterBar = ({ status, assigneeUid, storeId, onChange }) => {
   const statusMenu = (
     <OptionChip
       title={t('tasks.filter.status')}
-      allLabel={t('tasks.filter.anyStatus')}
       options={MENU_STATUSES.map(value => ({ value, label: t(`tasks.statuses.${value}`) }))}
       value={isMenuStatus ? status : undefined}
       onChange={value => onChange({ status: value })}

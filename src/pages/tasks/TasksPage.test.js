@@ -39,7 +39,7 @@ test('the To review chip counts and lists the submitted tasks', async () => {
 test('the list can be filtered by one status', async () => {
   await openTwoTasks(() => ({ status: 'cancelled' }));
 
-  await pressText('Any status');
+  await pressText('Status');
   await pressText('Cancelled');
 
   expect(await findTitles()).toEqual(['Stock count']);
