@@ -66,3 +66,32 @@ def test_counts_include_plans_beyond_the_listed_ones(session, manager, chain, mo
     dashboard = manager.get("/dashboard").json()
 
     assert (len(dashboard["plans"]), dashboard["activePlanCount"]) == (1, 2)
+
+
+@pytest.mark.parametrize(
+    ("period", "actual"),
+    [
+        ({}, 180),
+        ({}, 179.999),
+        ({"start_date": date(2027, 3, 25)}, 0),
+        ({"end_date": date(2027, 3, 10), "close_date": date(2027, 3, 25)}, 310),
+        ({"end_date": date(2027, 3, 10), "close_date": date(2027, 3, 25)}, 309),
+    ],
+    ids=["exactly on pace", "just behind", "not started", "ended and reached", "ended and missed"],
+)
+def test_on_track_count_agrees_with_the_status(session, manager, chain, period, actual):
+    create_plan(session, chain, target=310, actual=actual, **period)
+
+    dashboard = manager.get("/dashboard").json()
+
+    is_on_track = dashboard["plans"][0]["progressStatus"] in ("on_track", "target_reached")
+    assert dashboard["onTrackPlanCount"] == int(is_on_track)
+
+
+def test_reached_and_ended_plans_follow_a_running_plan_that_is_ahead(session, manager, chain):
+    ended_period = {"end_date": date(2027, 3, 10), "close_date": date(2027, 3, 25)}
+    create_plan(session, chain, product="Reached", actual=1000)
+    create_plan(session, chain, product="Ended", **ended_period)
+    create_plan(session, chain, product="Ahead", actual=999)
+
+    assert fetch_plan_values(manager, "product") == ["Ahead", "Ended", "Reached"]
