@@ -49,7 +49,7 @@ def build_sales_template(
     else:
         statement = statement.where(Store.status == StoreStatus.ACTIVE)
     # The first column is the one read, so a store without a code has its name there.
-    rows = [[store.external_code or store.name, store.name] for store in session.scalars(statement)]
+    rows = [[code or name, name] for code, name, *_ in session.execute(statement)]
     headers = [*_SALES_HEADERS[language], _VALUE_HEADERS[language][plan.metric]]
     return _build_template(headers, rows, text_column_count=2)
 
@@ -59,14 +59,18 @@ def build_store_template(
 ) -> TemplateOut:
     chain = get_chain(session, caller, chain_id)
     caller.require_role(Role.MANAGER)
-    stores = session.scalars(_select_chain_stores(caller, chain.id))
-    rows = [[store.external_code or "", store.name, store.city, store.address] for store in stores]
+    stores = session.execute(_select_chain_stores(caller, chain.id))
+    rows = [[code or "", name, city, address] for code, name, city, address in stores]
     return _build_template(_STORE_HEADERS[language], rows, text_column_count=4)
 
 
-def _select_chain_stores(caller: Caller, chain_id: UUID) -> Select[Store]:
-    statement = select_stores(caller).where(Store.chain_id == chain_id)
-    return statement.order_by(build_natural_key(Store.name), Store.id)
+def _select_chain_stores(caller: Caller, chain_id: UUID) -> Select[str | None, str, str, str]:
+    return (
+        select_stores(caller)
+        .with_only_columns(Store.external_code, Store.name, Store.city, Store.address)
+        .where(Store.chain_id == chain_id)
+        .order_by(build_natural_key(Store.name), Store.id)
+    )
 
 
 def _build_template(
