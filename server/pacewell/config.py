@@ -1,5 +1,6 @@
 """Settings, read from the environment. Each field is the upper-case variable of its name."""
 
+import ssl
 from typing import Annotated, Literal, Self
 
 from pydantic import (
@@ -55,6 +56,16 @@ class SmtpSettings(EnvironmentSettings):
     smtp_ca_file: FilePath | None = None
     mail_from: NameEmail
 
+    @field_validator("smtp_ca_file")
+    @classmethod
+    def require_loadable_authority(cls, path: FilePath | None) -> FilePath | None:
+        if path:
+            try:
+                ssl.create_default_context(cafile=path)
+            except OSError as error:
+                raise ValueError(f"Must be a readable PEM certificate: {error}") from error
+        return path
+
     @model_validator(mode="after")
     def require_complete_credentials(self) -> Self:
         if (self.smtp_username is None) != (self.smtp_password is None):
@@ -97,4 +108,19 @@ class ProductionSettings(Settings, SmtpSettings):
             )
         if any(network.prefixlen == 0 for network in self.trusted_proxies):
             raise ValueError("TRUSTED_PROXIES must not contain a network of all addresses")
+        return self
+
+    @model_validator(mode="after")
+    def require_loadable_certificate(self) -> Self:
+        """Otherwise each worker fails while it starts, and uvicorn replaces it without end."""
+        if self.tls_certificate_file:
+            context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
+            try:
+                # An empty password refuses an encrypted key; none would prompt for it.
+                context.load_cert_chain(self.tls_certificate_file, self.tls_key_file, password="")
+            except OSError as error:
+                raise ValueError(
+                    "TLS_CERTIFICATE_FILE and TLS_KEY_FILE must be a readable PEM certificate "
+                    f"and its unencrypted key: {error}"
+                ) from error
         return self

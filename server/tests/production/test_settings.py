@@ -60,6 +60,8 @@ def test_weak_secret_is_refused_without_being_printed(read_refusal, secret):
         ({"TRUSTED_PROXIES": "0.0.0.0/0"}, "all addresses"),
         ({"TLS_KEY_FILE": __file__}, "Set both TLS_CERTIFICATE_FILE"),
         ({"TLS_CERTIFICATE_FILE": "missing.pem"}, "TLS_CERTIFICATE_FILE: Path"),
+        ({"TLS_CERTIFICATE_FILE": __file__, "TLS_KEY_FILE": __file__}, "readable PEM certificate"),
+        ({"SMTP_CA_FILE": __file__}, "SMTP_CA_FILE: Must be a readable PEM"),
         ({"SMTP_SECURITY": "none"}, "SMTP_SECURITY"),
         ({"SMTP_USERNAME": "pacewell"}, "Set both SMTP_USERNAME"),
         ({"DATABASE_URL": "sqlite://"}, "DATABASE_URL"),
