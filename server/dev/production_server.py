@@ -2,7 +2,6 @@
 
 import json
 import os
-import re
 import secrets
 import ssl
 import subprocess
@@ -24,6 +23,8 @@ SERVER_DIRECTORY = Path(__file__).parent.parent
 CHECKOUT_COMMAND = (sys.executable, "-m", "pacewell")
 # Shared by the servers that one process starts, as the hosts of one deployment share theirs.
 JWT_SECRET = secrets.token_hex(32)
+# A worker needs about 4 s of CPU to start, which can take a minute on a busy machine.
+START_TIMEOUT_SECONDS = 180
 
 
 @dataclass(frozen=True)
@@ -69,8 +70,23 @@ class ProductionServer:
 
     def list_started_worker_pids(self) -> list[int]:
         """Return the id of every worker that has finished starting, oldest first."""
-        pattern = r'"pid": (\d+).*Application startup complete'
-        return [int(pid) for pid in re.findall(pattern, self.read_log())]
+        lines = self.read_log().splitlines()
+        return [json.loads(line)["pid"] for line in lines if "Application startup complete" in line]
+
+    def wait_for_workers(self, start_count: int) -> None:
+        """Wait until `start_count` workers have started, replaced ones included."""
+        try:
+            wait_until(lambda: self._has_started(start_count), START_TIMEOUT_SECONDS)
+        except (TimeoutError, RuntimeError) as error:
+            lines = [line for line in self.read_log().splitlines() if "pacewell.access" not in line]
+            error.add_note("\n".join(["The end of the server's log:", *lines[-30:]]))
+            raise
+
+    def _has_started(self, start_count: int) -> bool:
+        if self.process.poll() is not None:
+            raise RuntimeError(f"The server exited with status {self.process.returncode}")
+        is_listening = "Uvicorn running" in self.read_log()
+        return is_listening and len(self.list_started_worker_pids()) >= start_count
 
 
 @contextmanager
@@ -115,7 +131,7 @@ def run_production_server(
             )
         server = ProductionServer(process, port, tls_context, inbox, log_file)
         try:
-            wait_until(lambda: _has_started(server, worker_count))
+            server.wait_for_workers(worker_count)
             yield server
         finally:
             process.terminate()
@@ -128,10 +144,3 @@ def _issue_certificate(certificate_file: Path) -> ssl.SSLContext:
     certificate = authority.issue_cert(LOOPBACK_HOST)
     certificate.private_key_and_cert_chain_pem.write_to_path(certificate_file)
     return ssl.create_default_context(cadata=authority.cert_pem.bytes().decode())
-
-
-def _has_started(server: ProductionServer, worker_count: int) -> bool:
-    log = server.read_log()
-    if server.process.poll() is not None:
-        raise RuntimeError(f"The server exited with status {server.process.returncode}:\n{log}")
-    return "Uvicorn running" in log and len(server.list_started_worker_pids()) >= worker_count
