@@ -7,13 +7,10 @@ from dev.databases import get_database_url
 from dev.stand_ins import LoggingMailer, MemoryCodeStore
 from pacewell.app import create_app
 from pacewell.auth.schemas import CodeRequest, SignInOut
-from pacewell.auth.sessions import start_session
-from pacewell.auth.sign_in import get_or_create_user
+from pacewell.auth.sign_in import sign_in_user
 from pacewell.config import Settings
 from pacewell.database import DatabaseSession
 from pacewell.errors import NotFoundError
-from pacewell.members.membership import find_membership
-from pacewell.members.profile_service import build_profile
 
 
 def build_dev_settings(database_url: str) -> Settings:
@@ -40,9 +37,6 @@ def create_dev_app() -> FastAPI:
     @app.post("/dev/session", include_in_schema=False)
     def create_session(session: DatabaseSession, body: CodeRequest) -> SignInOut:
         """Sign in without a code: an address has only one, for which parallel tests would race."""
-        user = get_or_create_user(session, body.email, body.language)
-        profile = build_profile(session, user, find_membership(session, user))
-        token = start_session(session, settings, user)
-        return SignInOut(token=token, membership=profile.membership, profile=profile)
+        return sign_in_user(session, settings, body.email, body.language)
 
     return app

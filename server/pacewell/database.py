@@ -5,7 +5,7 @@ from typing import Annotated, Any
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import URL, Engine, create_engine, func, make_url, select
+from sqlalchemy import URL, Engine, NullPool, create_engine, func, make_url, select
 from sqlalchemy.orm import Session
 
 from pacewell.concurrency import hold_semaphore
@@ -46,6 +46,13 @@ def create_database_engine(settings: Settings) -> Engine:
             **CONNECTION_OPTIONS,
             "options": f"-c lock_timeout={LOCK_TIMEOUT_MS} -c timezone=UTC -c jit=off",
         },
+    )
+
+
+def create_unpooled_engine(database_url: str) -> Engine:
+    """For a one-off task, such as a migration: no lock timeout, and no connection stays open."""
+    return create_engine(
+        build_engine_url(database_url), poolclass=NullPool, connect_args=CONNECTION_OPTIONS
     )
 
 

@@ -6,9 +6,8 @@ from alembic import command
 from alembic.config import Config
 from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
-from sqlalchemy import NullPool, create_engine
 
-from pacewell.database import CONNECTION_OPTIONS, build_engine_url
+from pacewell.database import create_unpooled_engine
 
 PACKAGE_DIRECTORY = Path(__file__).parent
 
@@ -32,7 +31,5 @@ def migrate_database(database_url: str) -> None:
 
 def is_schema_current(database_url: str) -> bool:
     head = ScriptDirectory.from_config(build_alembic_config(database_url)).get_current_head()
-    url = build_engine_url(database_url)
-    engine = create_engine(url, poolclass=NullPool, connect_args=CONNECTION_OPTIONS)
-    with engine.connect() as connection:
+    with create_unpooled_engine(database_url).connect() as connection:
         return MigrationContext.configure(connection).get_current_revision() == head

@@ -10,8 +10,9 @@ NATURAL_COLLATION = "natural_order"
 
 def build_search_condition(search: str, *columns: SQLColumnExpression[Any]) -> ColumnElement[bool]:
     """Match rows where any of `columns` contains `search`, ignoring case and accents."""
-    needle = func.lower(func.unaccent(search))
-    return or_(*(func.strpos(func.lower(func.unaccent(column)), needle) > 0 for column in columns))
+    search_key = func.lower(func.unaccent(search))
+    column_keys = [func.lower(func.unaccent(column)) for column in columns]
+    return or_(*(func.strpos(column_key, search_key) > 0 for column_key in column_keys))
 
 
 def build_natural_key(column: SQLColumnExpression[Any]) -> ColumnElement[str]:

@@ -68,6 +68,11 @@ def chain(session, organisation):
 
 
 @pytest.fixture
+def other_chain(session, organisation):
+    return create_chain(session, organisation, name="Green Cross")
+
+
+@pytest.fixture
 def store(session, chain):
     return create_store(session, chain, name="Store 12")
 

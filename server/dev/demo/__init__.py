@@ -2,7 +2,6 @@
 
 from collections.abc import Callable
 
-from sqlalchemy import NullPool, create_engine
 from sqlalchemy.orm import Session
 
 from dev.demo.messages import add_messages
@@ -10,7 +9,7 @@ from dev.demo.plans import add_plans
 from dev.demo.tasks import add_tasks
 from dev.demo.team import add_team
 from dev.demo.tenant import DemoTenant, create_tenant, has_demo_tenant
-from pacewell.database import build_engine_url
+from pacewell.database import create_unpooled_engine
 
 # One step for each feature, run in order.
 DEMO_STEPS: list[Callable[[Session, DemoTenant], None]] = [
@@ -23,7 +22,7 @@ DEMO_STEPS: list[Callable[[Session, DemoTenant], None]] = [
 
 def add_demo_data(database_url: str) -> None:
     """Add the demo supplier in one transaction, unless the database already has it."""
-    engine = create_engine(build_engine_url(database_url), poolclass=NullPool)
+    engine = create_unpooled_engine(database_url)
     with Session(engine) as session, session.begin():
         if has_demo_tenant(session):
             return

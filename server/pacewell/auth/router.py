@@ -8,8 +8,6 @@ from pacewell.auth.models import AuthSession
 from pacewell.auth.schemas import CodeOut, CodeRequest, CodeVerification, SignInOut
 from pacewell.database import DatabaseSession
 from pacewell.dependencies import AppMailer, AppSettings, MailReservation
-from pacewell.members.membership import find_membership
-from pacewell.members.profile_service import build_profile
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -36,10 +34,7 @@ def verify_code(
     request: Request, session: DatabaseSession, settings: AppSettings, body: CodeVerification
 ) -> SignInOut:
     sign_in.redeem_code(session, settings, request.app.state.code_store, body.email, body.code)
-    user = sign_in.get_or_create_user(session, body.email, body.language)
-    profile = build_profile(session, user, find_membership(session, user))
-    token = sessions.start_session(session, settings, user)
-    return SignInOut(token=token, membership=profile.membership, profile=profile)
+    return sign_in.sign_in_user(session, settings, body.email, body.language)
 
 
 @router.delete("/session", status_code=HTTPStatus.NO_CONTENT)

@@ -9,12 +9,16 @@ from sqlalchemy.orm import Session
 
 from pacewell.auth.code_store import CodeStore
 from pacewell.auth.models import SignInCode
+from pacewell.auth.schemas import SignInOut
+from pacewell.auth.sessions import start_session
 from pacewell.clock import get_now
 from pacewell.config import Settings
 from pacewell.database import acquire_advisory_lock
 from pacewell.errors import RateLimitError, RuleViolationError
 from pacewell.mail import Mail
+from pacewell.members.membership import find_membership
 from pacewell.members.models import User
+from pacewell.members.profile_service import build_profile
 from pacewell.schemas import Language
 
 CODE_LIFETIME = timedelta(minutes=10)
@@ -89,7 +93,17 @@ def redeem_code(
     store.save_code(session, record)
 
 
-def get_or_create_user(session: Session, email: str, language: Language) -> User:
+def sign_in_user(
+    session: Session, settings: Settings, email: str, device_language: Language
+) -> SignInOut:
+    """Start a session for `email`, whose owner the caller has verified."""
+    user = _get_or_create_user(session, email, device_language)
+    profile = build_profile(session, user, find_membership(session, user))
+    token = start_session(session, settings, user)
+    return SignInOut(token=token, membership=profile.membership, profile=profile)
+
+
+def _get_or_create_user(session: Session, email: str, language: Language) -> User:
     user = session.scalar(select(User).where(User.email == email))
     if user is None:
         user = User(email=email, language=language)

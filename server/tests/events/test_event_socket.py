@@ -11,7 +11,7 @@ from pacewell.events.changes import CHANNEL, Change, publish_change
 from pacewell.events.hub import MAX_PENDING_CHANGE_COUNT
 from pacewell.members.models import Role
 from tests.support.event_sockets import receive_changes, receive_close_code, receive_message
-from tests.support.factories import create_chain, create_member, generate_email
+from tests.support.factories import create_member, generate_email
 
 
 @pytest.fixture
@@ -35,11 +35,6 @@ def member(session, organisation, chain):
 @pytest.fixture
 def token(server, member):
     return server.sign_in(member.user.email)
-
-
-@pytest.fixture
-def other_chain(session, organisation):
-    return create_chain(session, organisation, name="South Line")
 
 
 @pytest.fixture

@@ -5,8 +5,8 @@ from tests.support.plan_factories import create_plan
 
 
 @pytest.fixture(autouse=True)
-def _use_march_clock(march_clock):
-    pass
+def use_march_clock(march_clock):
+    """Run every upload test on day 18 of `plan`."""
 
 
 @pytest.fixture

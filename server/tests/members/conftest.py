@@ -1,13 +1,8 @@
 import pytest
 
 from pacewell.members.models import Role
-from tests.support.factories import create_chain, create_member, create_organisation
+from tests.support.factories import create_member, create_organisation
 from tests.support.team_factories import create_non_member
-
-
-@pytest.fixture
-def other_chain(session, organisation):
-    return create_chain(session, organisation, name="Green Cross")
 
 
 @pytest.fixture

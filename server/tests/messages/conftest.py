@@ -1,7 +1,7 @@
 import pytest
 
 from pacewell.members.models import Role
-from tests.support.factories import create_chain, create_member
+from tests.support.factories import create_member
 from tests.support.message_factories import open_conversation
 from tests.support.task_factories import create_task
 
@@ -18,6 +18,5 @@ def task(session, store, employee, manager):
 
 
 @pytest.fixture
-def other_coordinator(sign_in, session, organisation):
-    chain = create_chain(session, organisation, name="Green Cross")
-    return sign_in(create_member(session, organisation, Role.CHAIN_COORDINATOR, chain=chain))
+def other_coordinator(sign_in, session, organisation, other_chain):
+    return sign_in(create_member(session, organisation, Role.CHAIN_COORDINATOR, chain=other_chain))

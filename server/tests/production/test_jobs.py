@@ -2,7 +2,7 @@ from datetime import date, timedelta
 
 import psycopg
 import time_machine
-from sqlalchemy import NullPool, create_engine, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.databases import create_temporary_database
@@ -11,7 +11,7 @@ from pacewell.auth.cleanup import delete_expired_credentials
 from pacewell.auth.models import AuthSession
 from pacewell.auth.sessions import decode_session_id
 from pacewell.clock import get_now
-from pacewell.database import build_engine_url
+from pacewell.database import create_unpooled_engine
 from pacewell.events.changes import CHANNEL
 from pacewell.jobs import run_job
 from tests.support.factories import create_chain, create_organisation
@@ -36,7 +36,7 @@ def test_two_workers_close_an_expired_plan_once():
         create_temporary_database() as database_url,
         psycopg.connect(database_url, autocommit=True) as listener,
     ):
-        with Session(create_engine(build_engine_url(database_url), poolclass=NullPool)) as session:
+        with Session(create_unpooled_engine(database_url)) as session:
             chain = create_chain(session, create_organisation(session))
             create_plan(session, chain, start_date=date(2020, 3, 1), end_date=date(2020, 3, 31))
         listener.execute(f"LISTEN {CHANNEL}")
