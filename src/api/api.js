@@ -23,12 +23,13 @@ export const buildListTag = type => ({ type, id: 'LIST' });
 /** The tags to invalidate after a change to one resource. */
 export const buildChangeTags = (type, id) => [{ type, id }, buildListTag(type)];
 
-/** Refetches the open queries that provide `tags`, and resolves when they have settled. */
+/** Refetches the open queries that provide `tags`. Resolves to whether each got a reply. */
 export const refetchQueries = tags => async dispatch => {
+  const waitForQueries = () => Promise.all(dispatch(api.util.getRunningQueriesThunk()));
   dispatch(api.util.invalidateTags(tags));
   // A query that was already running is refetched after it settles, in the second round.
-  await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
-  await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  const results = [...(await waitForQueries()), ...(await waitForQueries())];
+  return results.every(({ error }) => error?.status !== 0);
 };
 
 /**

@@ -62,9 +62,9 @@ export const startSyncService =
       );
       isPullScheduled = false;
       if (isStopped) return false;
-      await dispatch(pullChanges(TAG_TYPES));
+      const isComplete = await dispatch(pullChanges(TAG_TYPES));
       prefetcher.run();
-      return selectIsOnline(getState());
+      return isComplete && selectIsOnline(getState());
     };
 
     /** Joins the running sync, if there is one. */

@@ -97,6 +97,16 @@ describe('with a plan open', () => {
     expect(selectWrites(app.getState())).toMatchObject([{ status: 'sent' }]);
   });
 
+  test('a dropped refetch is retried although a later request succeeded', async () => {
+    await app.dispatch(planApi.endpoints.getDashboard.initiate());
+    const restore = workspace.api.intercept('getPlan', () => {
+      restore();
+      return dropConnection();
+    });
+
+    expect(await countCallsAfter('getPlan', returnFromBackground)).toBe(2);
+  });
+
   test('a sent entry is released once a refetch succeeds', async () => {
     const restore = workspace.api.intercept('getPlan', dropConnection);
     await enqueueEntry(1);

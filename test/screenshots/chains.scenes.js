@@ -11,6 +11,8 @@ const openChain = async context => {
 
 const openStores = async context => {
   await openChain(context);
+  // The stores' "See all" is the first only once they have loaded.
+  await getText(context.page, /^(Baxtergate|Harbour Road)/).waitFor();
   await context.page
     .getByRole('button', { name: context.t('common.seeAll') })
     .first()
@@ -19,7 +21,12 @@ const openStores = async context => {
 
 definePageScenes('chains', { roles: ALL_ROLES, requests: /api\/chains(\?|$)/, open: openChains });
 
-definePageScenes('chain', { roles: ALL_ROLES, requests: /api\/chains\/./, open: openChain });
+// A detail opens from its list's copy, so its cards show the loading and error states.
+definePageScenes('chain', {
+  roles: ALL_ROLES,
+  requests: /api\/(chains\/|stores|plans|contacts)/,
+  open: openChain,
+});
 
 defineScene('stores', ['manager'], async context => {
   await openStores(context);
@@ -31,7 +38,7 @@ defineScene('stores', ['manager'], async context => {
 
 definePageScenes('store', {
   roles: ALL_ROLES,
-  requests: /api\/stores\/./,
+  requests: /api\/(stores\/|tasks|plans)/,
   open: async context => {
     await openStores(context);
     await pressButton(context.page, /^Harbour Road/);

@@ -10,6 +10,9 @@ defineScene('sync-status', ALL_ROLES, async ({ page, t, capture }) => {
 defineScene('sync-status', [], async ({ page, request, t, capture }) => {
   const { manager, employee, task } = await createAssignedTask(request);
   await openTask(page, employee.email, t('common.tabs.tasks'));
+  await page.getByRole('button', { name: t('tasks.start') }).waitFor();
+  // A routed request is sent by the test runner, which stays online.
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.context().setOffline(true);
   await pressButton(page, t('tasks.start'));
   await pressButton(page, t('sync.title'));

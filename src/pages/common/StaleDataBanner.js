@@ -21,7 +21,7 @@ export const StaleDataBanner = ({ resource, offlineMessage }) => {
     return <Banner isFullWidth tone="warning" message={t('sync.offlineData', { time })} />;
   }
   return (
-    resource.error?.status > 0 && (
+    Boolean(resource.error) && (
       <Banner
         isFullWidth
         tone="warning"
