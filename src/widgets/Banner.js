@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, tones, TOUCH_TARGET_SIZE } from '../globalStyles';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -16,6 +17,15 @@ export const Banner = ({
   isFullWidth = false,
 }) => {
   const { color, backgroundColor } = tones[tone];
+  const isLargeText = useIsLargeText();
+  const action = Boolean(actionLabel) && (
+    <Touchable onPress={onAction} style={[styles.action, !isLargeText && styles.inlineAction]}>
+      <Text variant="captionStrong" style={{ color }}>
+        {actionLabel}
+      </Text>
+    </Touchable>
+  );
+
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
@@ -32,14 +42,9 @@ export const Banner = ({
         <Text variant={title ? 'body' : 'caption'} style={{ color }}>
           {message}
         </Text>
+        {isLargeText && action}
       </View>
-      {Boolean(actionLabel) && (
-        <Touchable onPress={onAction} style={styles.action}>
-          <Text variant="captionStrong" style={{ color }}>
-            {actionLabel}
-          </Text>
-        </Touchable>
-      )}
+      {!isLargeText && action}
     </View>
   );
 };
@@ -57,8 +62,8 @@ const styles = StyleSheet.create({
   action: {
     alignItems: 'flex-end',
     justifyContent: 'center',
-    marginVertical: -15,
     minHeight: TOUCH_TARGET_SIZE,
     minWidth: TOUCH_TARGET_SIZE,
   },
+  inlineAction: { marginVertical: -15 },
 });

@@ -62,7 +62,7 @@ export const Composer = ({ conversationId, title, autoFocus, onSend }) => {
           multiline
           autoFocus={autoFocus}
           aria-label={t('messages.composer')}
-          placeholder={t('messages.composer')}
+          placeholder={t('messages.placeholder')}
           placeholderTextColor={colors.secondaryText}
           value={text}
           onChangeText={setText}

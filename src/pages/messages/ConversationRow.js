@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMembership } from '../../hooks/useMembership';
 import { Avatar } from '../../widgets/Avatar';
 import { CountBadge } from '../../widgets/CountBadge';
@@ -38,6 +39,8 @@ export const ConversationRow = ({ conversation, onPress }) => {
   const format = useFormat();
   const [write] = useQueuedMessages(id);
   const preview = usePreview(conversation, write);
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? 2 : 1;
 
   const title = format.personName(conversation.title);
   const context = format.details(storeName, chainName);
@@ -57,11 +60,11 @@ export const ConversationRow = ({ conversation, onPress }) => {
     <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
       <Avatar name={title} icon={taskId && 'clipboard-check-outline'} />
       <View style={styles.text}>
-        <View style={styles.line}>
+        <View style={!isLargeText && styles.line}>
           <Text
             variant={isUnread ? 'bodyStrong' : 'bodyMedium'}
-            numberOfLines={1}
-            style={styles.grow}
+            numberOfLines={lineCount}
+            style={!isLargeText && styles.grow}
           >
             {title}
           </Text>
@@ -75,7 +78,11 @@ export const ConversationRow = ({ conversation, onPress }) => {
           </Text>
         )}
         <View style={styles.line}>
-          <Text color={isUnread ? 'text' : 'secondaryText'} numberOfLines={1} style={styles.grow}>
+          <Text
+            color={isUnread ? 'text' : 'secondaryText'}
+            numberOfLines={lineCount}
+            style={styles.grow}
+          >
             {preview.replace(/\s+/g, ' ')}
           </Text>
           <WriteStatusChip status={write?.status} />

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, spacing } from '../../globalStyles';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon } from '../../widgets/Icon';
 import { Text } from '../../widgets/Text';
 import { buildTaskSteps } from './taskSteps';
 
 const MARKER_SIZE = 26;
-// Above this text size, four labels no longer fit side by side.
-const MAX_HORIZONTAL_FONT_SCALE = 1.15;
 const DONE_MARKER = { icon: 'check', color: colors.onTrackBar };
 const ACTIVE_MARKER = { icon: 'circle', iconSize: 12, color: colors.info };
 const CURRENT_MARKERS = {
@@ -41,8 +40,7 @@ const Connector = ({ step, nextStep, style }) => {
 export const TaskStepper = ({ status, pastStatuses }) => {
   const { t } = useTranslation();
   const steps = buildTaskSteps(status, pastStatuses);
-  const { fontScale } = useWindowDimensions();
-  const layout = fontScale > MAX_HORIZONTAL_FONT_SCALE ? verticalStyles : horizontalStyles;
+  const layout = useIsLargeText() ? verticalStyles : horizontalStyles;
 
   return (
     <View
