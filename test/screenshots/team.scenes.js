@@ -43,7 +43,15 @@ defineScene('more', ALL_ROLES, async context => {
 
 definePageScenes('team', { roles: TEAM_ROLES, requests: /api\/members(\?|$)/, open: openTeam });
 
-definePageScenes('member', { roles: TEAM_ROLES, requests: /api\/members\/./, open: openMember });
+// Opened from a chain's contacts, because the Team list's copy would replace the loading states.
+definePageScenes('member', {
+  roles: TEAM_ROLES,
+  requests: /api\/members\/./,
+  open: async context => {
+    await openContacts(context);
+    await pressButton(context.page, /^Sam Ellis/);
+  },
+});
 
 definePageScenes('invites', { roles: TEAM_ROLES, requests: /api\/invites/, open: openInvites });
 

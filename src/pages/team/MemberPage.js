@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { isAccessError } from '../../api/sendRequest';
 import { teamApi, useRemoveMemberMutation } from '../../api/teamApi';
 import { colors } from '../../globalStyles';
 import { useAction } from '../../hooks/useAction';
@@ -86,18 +85,13 @@ const RemoveCard = ({ member: { uid, name } }) => {
   );
 };
 
-const useMemberResource = (uid, listCopy) => {
-  const resource = useResource(teamApi.endpoints.getMember, uid);
-  return resource.data || isAccessError(resource.error) ? resource : { ...resource, ...listCopy };
-};
-
 export const MemberPage = ({ navigation, route }) => {
-  const { uid, listCopy } = route.params;
+  const { uid } = route.params;
   const { t } = useTranslation();
   const format = useFormat();
   const { canEditMembers } = usePermissions();
   const isSelf = useMembership().uid === uid;
-  const resource = useMemberResource(uid, listCopy);
+  const resource = useResource(teamApi.endpoints.getMember, uid);
   const member = resource.data;
 
   return (

@@ -10,11 +10,8 @@ import { ListRow } from '../../widgets/ListRow';
 import { StatusChip } from '../../widgets/StatusChip';
 import { useContactLinks } from './useContactLinks';
 
-/**
- * A member or a contact. A role that cannot open the member's page can call them from here.
- * @param {{data, fetchedAt}} [props.listCopy] What that page shows until it loads, and offline.
- */
-export const MemberRow = ({ member, listCopy }) => {
+/** A member or a contact. A role that cannot open the member's page can call them from here. */
+export const MemberRow = ({ member }) => {
   const { uid, name, phone, role, stores = [], deletionRequestedAt } = member;
   const { t } = useTranslation();
   const format = useFormat();
@@ -23,7 +20,7 @@ export const MemberRow = ({ member, listCopy }) => {
   const { callPhone } = useContactLinks(member);
   const isSelf = useMembership().uid === uid;
 
-  const openMember = () => navigation.navigate(ROUTES.MEMBER, { uid, listCopy });
+  const openMember = () => navigation.navigate(ROUTES.MEMBER, { uid });
 
   const storeText =
     stores.length > 1 ? t('team.storeCount', { count: stores.length }) : stores[0]?.name;

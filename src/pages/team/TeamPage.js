@@ -87,9 +87,7 @@ export const TeamPage = ({ navigation, route }) => {
           search={search}
           keyExtractor={({ uid }) => uid}
           getSectionTitle={({ chainName }) => chainName ?? organisation.name}
-          renderItem={member => (
-            <MemberRow member={member} listCopy={{ data: member, fetchedAt: members.fetchedAt }} />
-          )}
+          renderItem={member => <MemberRow member={member} />}
         />
       )}
     </Page>
