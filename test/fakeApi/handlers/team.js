@@ -66,7 +66,10 @@ const getMemberUser = (db, uid) => {
 };
 
 const presentMember = (db, { membership: viewer }, { membership, ...user }) => ({
-  ...user,
+  email: user.email,
+  phone: user.phone,
+  deletionRequestedAt: user.deletionRequestedAt,
+  erasureDueAt: user.erasureDueAt,
   ...membership,
   ...describeScope(db, membership),
   name: user.name ?? user.email,
