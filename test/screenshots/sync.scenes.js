@@ -9,6 +9,7 @@ defineScene('sync-status', ALL_ROLES, async ({ page, t, capture }) => {
 
 defineScene('sync-status', [], async ({ page, request, t, capture }) => {
   const { manager, employee, task } = await createAssignedTask(request);
+  await employee.patch('/me', { language: t.lng });
   await openTask(page, employee.email, t('common.tabs.tasks'));
   await page.getByRole('button', { name: t('tasks.start') }).waitFor();
   // A routed request is sent by the test runner, which stays online.
