@@ -87,6 +87,12 @@ def upgrade() -> None:
         postgresql_include=["status"],
     )
     op.create_index(
+        "ix_tasks_rates",
+        "tasks",
+        ["org_id", "due_date", "status", "last_submitted_date"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_tasks_store_id_is_done_due_date_id"),
         "tasks",
         ["store_id", "is_done", "due_date", "id"],
@@ -135,6 +141,7 @@ def downgrade() -> None:
         table_name="tasks",
         postgresql_include=["status"],
     )
+    op.drop_index("ix_tasks_rates", table_name="tasks")
     op.drop_index(op.f("ix_tasks_chain_id_is_done_due_date_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_assignee_uid_is_done_due_date_id"), table_name="tasks")
     op.drop_table("tasks")

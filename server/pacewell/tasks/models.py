@@ -35,6 +35,8 @@ class Task(Base):
         Index(None, "chain_id", "is_done", "due_date", "id"),
         Index(None, "assignee_uid", "is_done", "due_date", "id"),
         Index(None, "store_id", "is_done", "due_date", "id"),
+        # Covers the task rates. It has no unique column, so PostgreSQL deduplicates its keys.
+        Index("ix_tasks_rates", "org_id", "due_date", "status", "last_submitted_date"),
     )
 
     id: Mapped[PrimaryKey]
