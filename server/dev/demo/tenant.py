@@ -5,7 +5,6 @@ from dataclasses import dataclass, field
 from datetime import date, datetime, time, timedelta
 from pathlib import Path
 from random import Random
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy.orm import Session
@@ -16,7 +15,6 @@ from pacewell.clock import get_now, get_today
 from pacewell.members.models import Member, Role, User
 from pacewell.organisations.models import Organisation
 
-ORGANISATION_ID = UUID("a1de4000-0000-4000-8000-000000000001")
 TIME_ZONE = "Europe/London"
 ACCOUNTS_PATH = Path(__file__).parents[3] / "dev" / "accounts.json"
 
@@ -44,14 +42,8 @@ class DemoTenant:
         return next(matches, None)
 
 
-def has_demo_tenant(session: Session) -> bool:
-    return session.get(Organisation, ORGANISATION_ID) is not None
-
-
 def create_tenant(session: Session) -> DemoTenant:
-    organisation = Organisation(
-        id=ORGANISATION_ID, name="Alder Pharma", country="GB", time_zone=TIME_ZONE
-    )
+    organisation = Organisation(name="Alder Pharma", country="GB", time_zone=TIME_ZONE)
     session.add(organisation)
     session.flush()
     tenant = DemoTenant(organisation, get_today(TIME_ZONE), Random(1))
