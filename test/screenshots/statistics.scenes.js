@@ -25,7 +25,7 @@ const printReport = async ({ page, t }, name) => {
 };
 
 definePageScenes('statistics', {
-  roles: ['manager', 'coordinator'],
+  roles: ['manager', 'rep', 'coordinator'],
   requests: /api\/statistics/,
   open: openStatistics,
 });
@@ -40,6 +40,13 @@ defineScene('statistics-filters', ['manager'], async context => {
   await selectFilter(page, t('plans.allChains'), 'North Line');
   await page.getByRole('radio', { name: t('statistics.tables.chain') }).click();
   await capture('one-chain', { isWhole: true });
+});
+
+defineScene('statistics-scrolled', ['manager'], async context => {
+  await openStatistics(context);
+  await context.page.getByRole('button', { name: /^Probiotic sachets.*%$/ }).hover();
+  await context.page.mouse.wheel(0, 2000);
+  await context.capture();
 });
 
 defineScene('statistics-empty', [], async context => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { chainApi } from '../../api/chainApi';
 import { statisticsApi } from '../../api/statisticsApi';
 import { useFormat } from '../../hooks/useFormat';
-import { useMembership } from '../../hooks/useMembership';
+import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { useResource } from '../../hooks/useResource';
 import { ROUTES } from '../../navigation/routes';
 import { ActionBar } from '../../widgets/ActionBar';
@@ -29,6 +29,8 @@ import { useStatisticsFilter } from './useStatisticsFilter';
 const TABLE_NAMES = ['plan', 'chain'];
 const DEFAULT_SORT = { sortBy: 'fulfilmentPercent', sortOrder: 'desc' };
 const HEADER_ITEM = { key: 'header' };
+// The list's own header has index 0, so this is `HEADER_ITEM`.
+const STICKY_INDICES = [1];
 
 const TableHeading = ({ tableName, onChange }) => {
   const { t } = useTranslation();
@@ -53,6 +55,7 @@ const TableHeading = ({ tableName, onChange }) => {
 export const StatisticsPage = ({ navigation }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const { canEditPlans } = usePermissions();
   const ownChainId = useMembership().chainId;
   const ownChainName = useResource(chainApi.endpoints.getChain, ownChainId ?? skipToken).data?.name;
   const filter = useStatisticsFilter();
@@ -131,13 +134,16 @@ export const StatisticsPage = ({ navigation }) => {
         renderItem={renderItem}
         header={header}
         skeleton="cards"
-        // The whole table arrives in one response.
-        onEndReached={undefined}
+        stickyHeaderIndices={hasRows ? STICKY_INDICES : undefined}
+        // Android's view clipping fails when the sticky rows change.
+        removeClippedSubviews={false}
         emptyState={
           <EmptyState
             illustration="plans"
             title={t('statistics.empty.title')}
             message={t('statistics.empty.message')}
+            actionLabel={canEditPlans && t('plans.create')}
+            onAction={() => navigation.navigate(ROUTES.PLAN_FORM)}
           />
         }
       />

@@ -93,16 +93,27 @@ describe('the page', () => {
     expect(getLastQuery(workspace)).toEqual({ startDate, endDate });
   });
 
-  test('moves the end of a custom period along with a later start', async () => {
+  test.each([
+    ['after it', '2027-04-05'],
+    ['over three years before it', '2023-04-05'],
+  ])('moves the end of a custom period along with a start %s', async (_, date) => {
     const workspace = await createStatisticsWorkspace();
     await openStatistics(workspace);
     await selectOption('This month', 'Custom dates');
 
     await pressText('From 1 Mar');
-    fireEvent.changeText(screen.getByTestId('date-picker'), '2027-04-05');
+    fireEvent.changeText(screen.getByTestId('date-picker'), date);
     await pressText('Done');
 
-    expect(getLastQuery(workspace)).toEqual({ startDate: '2027-04-05', endDate: '2027-04-05' });
+    expect(getLastQuery(workspace)).toEqual({ startDate: date, endDate: date });
+  });
+
+  test('with no plans leads a manager to a new plan', async () => {
+    await openStatistics(await createWorkspace());
+
+    await pressText('Create a plan');
+
+    expect(await screen.findByRole('heading', { name: 'New plan' })).toBeOnTheScreen();
   });
 
   test('shows only the chosen plan', async () => {
@@ -165,7 +176,7 @@ describe('the report', () => {
     const { html, uri } = await exportReport(workspace);
 
     expect(workspace.platform.share.sharedFiles).toEqual([
-      { uri, name: 'Statistics 2027-03-01 to 2027-03-31.pdf', mime: 'application/pdf' },
+      { uri, name: 'North Line 2027-03-01 to 2027-03-31.pdf', mime: 'application/pdf' },
     ]);
     expect(html).toMatch(/Alder Pharma.*North Line.*Iron.*Zinc/s);
     expect(html).not.toMatch(/Green Cross|Saline/);

@@ -38,7 +38,7 @@ const buildPlanRows = ({ plans }, { t, format }) =>
     name: plan.product,
     detail: format.details(
       describePlanScope(plan, format),
-      plan.currency,
+      getMeasureName(plan, t),
       plan.isCoveredByChainPlan && t('statistics.covered')
     ),
   }));

@@ -6,6 +6,11 @@ import { useMembership } from '../../hooks/useMembership';
 import { usePlatform } from '../../hooks/usePlatform';
 import { buildReportHtml } from './report/buildReportHtml';
 
+// With the dates and the extension, a file name stays within the file adapter's 60 characters.
+const MAX_NAME_LENGTH = 30;
+
+const shortenName = name => [...name].slice(0, MAX_NAME_LENGTH).join('').trim();
+
 /**
  * Creates the PDF of `view` on the phone and opens the share sheet. Dismissing it is no error.
  * @param {import('./report/buildReportHtml').ReportView} view
@@ -19,7 +24,10 @@ export const useExportReport = view => {
 
   return useAction(async () => {
     const html = buildReportHtml({ ...view, organisationName }, { t, format });
-    const fileName = t('statistics.report.fileName', view.period);
+    const fileName = t('statistics.report.fileName', {
+      ...view.period,
+      name: shortenName(view.chainName ?? t('statistics.title')),
+    });
     const { uri } = await pdf.createPdf({ html, fileName });
     await share.shareFile({ uri, name: `${fileName}.pdf`, mime: 'application/pdf' });
   });

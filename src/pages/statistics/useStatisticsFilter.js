@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useToday } from '../../hooks/useFormat';
 import { getPeriod } from '../../utilities/dates';
+import { findPeriodError } from '../../utilities/plans';
 
 // Each shortcut's arguments to `getPeriod`.
 const PERIOD_SHORTCUTS = {
@@ -34,11 +35,11 @@ export const useStatisticsFilter = () => {
       setCustomPeriod(period);
       setPeriodKey(key);
     },
-    /** Sets `startDate` or `endDate`. The other follows if the period would be reversed. */
+    /** Sets `startDate` or `endDate`. The other follows if the period would be reversed or too long. */
     selectDate: (name, date) => {
-      const { startDate, endDate } = { ...period, [name]: date };
+      const nextPeriod = { ...period, [name]: date };
       setCustomPeriod(
-        startDate <= endDate ? { startDate, endDate } : { startDate: date, endDate: date }
+        findPeriodError(nextPeriod) ? { startDate: date, endDate: date } : nextPeriod
       );
     },
     selectChain: option => {
