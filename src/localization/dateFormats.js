@@ -31,15 +31,18 @@ const isSameYear = (first, second) => first.slice(0, 4) === second.slice(0, 4);
 
 /** Dates are shown as they are; timestamps are shown in the phone's `deviceTimeZone`. */
 export const createDateFormats = ({ language, t, today, deviceTimeZone }) => {
-  const applyPattern = (date, style, hasYear) =>
-    parseDate(date)
-      .locale(language)
-      .format(PATTERNS[language][style][hasYear ? 1 : 0])
-      .replaceAll('.', '');
+  // A list repeats a few dates hundreds of times, and moment is slow to parse and format them.
+  const formattedDates = new Map();
 
   /** "7 Mar" in a style of `PATTERNS`, with the year unless it is the current one. */
-  const formatDate = (date, style = 'short', hasYear = !isSameYear(date, today)) =>
-    applyPattern(date, style, hasYear);
+  const formatDate = (date, style = 'short', hasYear = !isSameYear(date, today)) => {
+    const pattern = PATTERNS[language][style][hasYear ? 1 : 0];
+    const key = `${date} ${pattern}`;
+    if (!formattedDates.has(key)) {
+      formattedDates.set(key, parseDate(date).locale(language).format(pattern).replaceAll('.', ''));
+    }
+    return formattedDates.get(key);
+  };
 
   const formatDayRelativeTo = (referenceDate, date, style) => {
     if (date === referenceDate) return t('common.today');

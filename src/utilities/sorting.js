@@ -2,10 +2,11 @@
 
 const isMissing = value => value === null || value === undefined;
 
+// `localeCompare` with options would create a collator for each comparison.
+const collator = new Intl.Collator(undefined, { numeric: true });
+
 const compareValues = (first, second) =>
-  typeof first === 'string'
-    ? first.localeCompare(second, undefined, { numeric: true })
-    : first - second;
+  typeof first === 'string' ? collator.compare(first, second) : first - second;
 
 /**
  * Returns `rows` ordered by the field `sortBy`. Equal rows keep their order, and missing values

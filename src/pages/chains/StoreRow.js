@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
@@ -19,7 +20,7 @@ export const StoreStatusChip = ({ status }) => {
   );
 };
 
-export const StoreRow = ({ store }) => {
+export const StoreRow = memo(({ store }) => {
   const navigation = useNavigation();
   const format = useFormat();
   const isClosed = store.status === 'closed';
@@ -34,4 +35,4 @@ export const StoreRow = ({ store }) => {
       {isClosed && <StoreStatusChip status={store.status} />}
     </ListRow>
   );
-};
+});

@@ -30,6 +30,7 @@ export const NextPageStatus = ({ list }) => {
 
 /**
  * A virtualised list of a `usePagedList` result, with every loading, error and empty state.
+ * With `items`, `list` can also be a `useResource` result.
  *
  * @param {(item, index) => import('react').ReactNode} props.renderItem
  * @param {object[]} [props.items] Replaces `list.items`, for instance to add queued writes.
@@ -93,7 +94,7 @@ export const PagedList = ({
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={renderEmptyContent()}
       ListFooterComponent={<NextPageStatus list={list} />}
-      onEndReached={() => !list.error && list.fetchNextPage()}
+      onEndReached={() => list.hasNextPage && !list.error && list.fetchNextPage()}
       refreshControl={useRefreshControl()}
       windowSize={7}
       tabIndex={0}

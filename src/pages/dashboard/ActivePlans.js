@@ -6,36 +6,60 @@ import { ROUTES } from '../../navigation/routes';
 import { Button } from '../../widgets/Button';
 import { SectionHeader } from '../../widgets/SectionHeader';
 import { Text } from '../../widgets/Text';
+import { PagedList } from '../common/PagedList';
 import { NoPlansState } from '../plans/NoPlansState';
 import { PlanCard } from '../plans/PlanCard';
 
-export const ActivePlans = ({ dashboard }) => {
-  const { plans, hasChains, activePlanCount, onTrackPlanCount } = dashboard;
+// As many cards as a tall phone shows, so that the app's first screen renders no more than that.
+const INITIAL_CARD_COUNT = 5;
+
+const PlansHeading = ({ dashboard }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <SectionHeader title={t('dashboard.activePlans')}>
+      <Text variant="caption" color="secondaryText">
+        {t('dashboard.onTrackCount', {
+          amount: format.number(dashboard.onTrackPlanCount),
+          total: format.number(dashboard.activePlanCount),
+        })}
+      </Text>
+    </SectionHeader>
+  );
+};
+
+/** The Dashboard's list of plans, below `header`. */
+export const ActivePlans = ({ resource, header }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const total = format.number(activePlanCount);
+  const { plans = [], hasChains, activePlanCount = 0 } = resource.data ?? {};
 
-  if (plans.length === 0) {
-    return <NoPlansState title={t('dashboard.noActivePlans')} hasChains={hasChains} />;
-  }
+  const seeAllButton = activePlanCount > plans.length && (
+    <Button
+      variant="text"
+      label={t('dashboard.seeAllPlans', { total: format.number(activePlanCount) })}
+      onPress={() => navigation.navigate(ROUTES.PLANS)}
+    />
+  );
+
   return (
-    <>
-      <SectionHeader title={t('dashboard.activePlans')}>
-        <Text variant="caption" color="secondaryText">
-          {t('dashboard.onTrackCount', { amount: format.number(onTrackPlanCount), total })}
-        </Text>
-      </SectionHeader>
-      {plans.map(plan => (
-        <PlanCard key={plan.id} plan={plan} hasPeriod={false} />
-      ))}
-      {activePlanCount > plans.length && (
-        <Button
-          variant="text"
-          label={t('dashboard.seeAllPlans', { total })}
-          onPress={() => navigation.navigate(ROUTES.PLANS)}
-        />
-      )}
-    </>
+    <PagedList
+      list={resource}
+      items={plans}
+      layout="cards"
+      renderItem={plan => <PlanCard plan={plan} hasPeriod={false} />}
+      initialNumToRender={INITIAL_CARD_COUNT}
+      header={
+        header && (
+          <>
+            {header}
+            {plans.length > 0 && <PlansHeading dashboard={resource.data} />}
+          </>
+        )
+      }
+      ListFooterComponent={seeAllButton}
+      emptyState={<NoPlansState title={t('dashboard.noActivePlans')} hasChains={hasChains} />}
+    />
   );
 };

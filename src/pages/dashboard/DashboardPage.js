@@ -18,6 +18,14 @@ export const DashboardPage = () => {
   const membership = useMembership();
   const { canReadPlans } = usePermissions();
   const resource = useResource(planApi.endpoints.getDashboard);
+  const dashboard = resource.data;
+
+  const header = dashboard && (
+    <>
+      {!dashboard.hasChains && <PendingInviteBanner />}
+      <CountTiles dashboard={dashboard} />
+    </>
+  );
 
   return (
     <Page
@@ -25,15 +33,18 @@ export const DashboardPage = () => {
       subtitle={format.details(membership?.organisation.name, format.date(today, 'weekday'))}
       resource={resource}
     >
-      <ResourceContent resource={resource} skeleton="cards">
-        {dashboard => (
-          <>
-            {!dashboard.hasChains && <PendingInviteBanner />}
-            <CountTiles dashboard={dashboard} />
-            {canReadPlans ? <ActivePlans dashboard={dashboard} /> : <OwnTasks />}
-          </>
-        )}
-      </ResourceContent>
+      {canReadPlans ? (
+        <ActivePlans resource={resource} header={header} />
+      ) : (
+        <ResourceContent resource={resource} skeleton="cards">
+          {() => (
+            <>
+              {header}
+              <OwnTasks />
+            </>
+          )}
+        </ResourceContent>
+      )}
     </Page>
   );
 };

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,6 +7,7 @@ import { spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMembership } from '../../hooks/useMembership';
+import { ROUTES } from '../../navigation/routes';
 import { Avatar } from '../../widgets/Avatar';
 import { CountBadge } from '../../widgets/CountBadge';
 import { Text } from '../../widgets/Text';
@@ -33,9 +36,10 @@ const usePreview = ({ id, taskId, lastMessage }, write) => {
   return taskId ? `${format.personName(lastMessage.senderName)}: ${content}` : content;
 };
 
-export const ConversationRow = ({ conversation, onPress }) => {
+export const ConversationRow = memo(({ conversation }) => {
   const { id, taskId, storeName, chainName, unreadCount, lastMessageAt } = conversation;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const [write] = useQueuedMessages(id);
   const preview = usePreview(conversation, write);
@@ -56,8 +60,15 @@ export const ConversationRow = ({ conversation, onPress }) => {
     time,
   ];
 
+  const openConversation = () =>
+    navigation.navigate(ROUTES.CONVERSATION, { conversationId: id, title: conversation.title });
+
   return (
-    <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-label={label.filter(Boolean).join(', ')}
+      onPress={openConversation}
+      style={styles.row}
+    >
       <Avatar name={title} icon={taskId && 'clipboard-check-outline'} />
       <View style={styles.text}>
         <View style={!isLargeText && styles.line}>
@@ -91,7 +102,7 @@ export const ConversationRow = ({ conversation, onPress }) => {
       </View>
     </Touchable>
   );
-};
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -51,17 +51,7 @@ export const ConversationsPage = ({ navigation, route }) => {
             onAction={startConversation}
           />
         }
-        renderItem={conversation => (
-          <ConversationRow
-            conversation={conversation}
-            onPress={() =>
-              navigation.navigate(ROUTES.CONVERSATION, {
-                conversationId: conversation.id,
-                title: conversation.title,
-              })
-            }
-          />
-        )}
+        renderItem={conversation => <ConversationRow conversation={conversation} />}
       />
       {list.items.length > 0 && (
         <FloatingButton label={t('messages.new')} onPress={startConversation} />

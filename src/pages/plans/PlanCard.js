@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../globalStyles';
@@ -16,7 +17,7 @@ import { usePlanText } from './usePlanText';
  * @param {boolean} [props.hasPeriod] Gives its dates; otherwise, the time left.
  * @param {boolean} [props.isRow] Drops the card's outline and the chain, for a chain's own card.
  */
-export const PlanCard = ({ plan, hasPeriod = true, isRow = false }) => {
+export const PlanCard = memo(({ plan, hasPeriod = true, isRow = false }) => {
   const navigation = useNavigation();
   const format = useFormat();
   const { describeAmounts, describePeriod, describeTiming } = usePlanText();
@@ -51,7 +52,7 @@ export const PlanCard = ({ plan, hasPeriod = true, isRow = false }) => {
       <QueuedSalesNote plan={plan} />
     </Card>
   );
-};
+});
 
 const styles = StyleSheet.create({
   borderless: { borderRadius: 0, borderWidth: 0, paddingVertical: spacing.md },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +16,7 @@ import { FailedWriteActions } from '../common/FailedWriteActions';
  * An entry from the server, or a queued one, which has a `write` and no detail page.
  * @param {'store' | 'product' | 'date'} [props.titleField] What tells this list's rows apart.
  */
-export const EntryRow = ({ entry, titleField = 'store' }) => {
+export const EntryRow = memo(({ entry, titleField = 'store' }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -66,7 +67,7 @@ export const EntryRow = ({ entry, titleField = 'store' }) => {
       )}
     </>
   );
-};
+});
 
 const styles = StyleSheet.create({
   amount: {

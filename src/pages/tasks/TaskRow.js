@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,7 +18,7 @@ import { TASK_TYPE_ICONS } from './taskAppearance';
 import { TaskStatusChip } from './TaskStatusChip';
 
 /** A task in a flush card. `hasStore` is false in a store's own list. */
-export const TaskRow = ({ listItem, hasStore = true }) => {
+export const TaskRow = memo(({ listItem, hasStore = true }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -58,7 +59,7 @@ export const TaskRow = ({ listItem, hasStore = true }) => {
       </View>
     </Touchable>
   );
-};
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
