@@ -18,6 +18,14 @@ const PLAN_STATES = {
 
 const openPlans = ({ page, t }) => openTab(page, t('common.tabs.plans'));
 
+// The debounced search replaces the list, which would swallow a press made before its response.
+const searchPlans = async (context, text) => {
+  await openPlans(context);
+  const response = context.page.waitForResponse(/api\/plans\?.*search=/);
+  await context.page.getByRole('searchbox').fill(text);
+  await response;
+};
+
 definePageScenes('dashboard', { roles: ALL_ROLES, requests: /api\/dashboard/, open: () => {} });
 
 definePageScenes('plans', {
@@ -26,8 +34,13 @@ definePageScenes('plans', {
   open: openPlans,
 });
 
+defineScene('plans--no-results', ['rep'], async context => {
+  await searchPlans(context, 'Zinc');
+  await context.capture();
+});
+
 definePageScenes('plan', {
-  roles: ['manager', 'coordinator'],
+  roles: ['manager', 'rep', 'coordinator'],
   requests: /api\/plans\/./,
   open: ({ page }) => pressButton(page, /^Vitamin D3/),
 });
@@ -35,8 +48,7 @@ definePageScenes('plan', {
 Object.entries(PLAN_STATES).forEach(([state, name]) =>
   defineScene(`plan--${state}`, ['manager'], async context => {
     const { page, capture } = context;
-    await openPlans(context);
-    await page.getByRole('searchbox').fill(name.source.match(/[\w -]+/)[0]);
+    await searchPlans(context, name.source.match(/[\w -]+/)[0]);
     await pressButton(page, name);
     await capture('', { isWhole: true });
   })
@@ -58,6 +70,7 @@ defineScene('first-run', [], async context => {
   await openApp(context.page, (await createManager(context.request)).email);
   await context.capture('dashboard');
   await openPlans(context);
+  await context.capture('plans');
   await pressButton(context.page, context.t('plans.create'));
   await context.capture('plan-form');
 });

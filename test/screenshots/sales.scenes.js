@@ -99,6 +99,16 @@ defineScene('plan-store', ['manager'], async context => {
   await capture('', { isWhole: true });
 });
 
+defineScene('entries--empty', ['coordinator'], async context => {
+  const { page, t, capture } = context;
+  await page.route(/entries\?.*includeVoided/, route =>
+    route.fulfill({ json: { items: [], nextCursor: null } })
+  );
+  await openEntries(context);
+  await page.getByRole('checkbox', { name: t('sales.entries.includeVoided') }).click();
+  await capture();
+});
+
 definePageScenes('entries', {
   roles: ['manager'],
   requests: /entries\?.*includeVoided/,
@@ -148,6 +158,10 @@ defineScene('entry-form', [], async context => {
   await fillField(page, t('sales.form.value.units'), '1,2.3');
   await pressButton(page, t('common.save'), { exact: true });
   await capture('invalid');
+  await fillField(page, t('sales.form.value.units'), '900000000000');
+  await pressButton(page, t('common.save'), { exact: true });
+  await capture('above-target');
+  await pressButton(page, t('sales.form.goBack'));
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.context().setOffline(true);

@@ -11,6 +11,7 @@ const MAX_BAR_WIDTH = 44;
 const BAR_WIDTH_RATIO = 0.72;
 // A reported 0 shows as a sliver, unlike a day without figures.
 const MIN_BAR_HEIGHT = 2;
+const LINE_SAMPLE_WIDTH = 18;
 
 /** A bar that passes the top of the axis is drawn broken, under its value. */
 const Bar = ({ bucket, layout: { x, y, width: chartWidth }, fill }) => {
@@ -52,18 +53,25 @@ const Bar = ({ bucket, layout: { x, y, width: chartWidth }, fill }) => {
   );
 };
 
-/** The label stands at the line's right end, above the line and any bars there. */
+/** The label stands on the line's right end. Bars there lift it, and it gains a sample of the line. */
 const TargetLine = ({ value, label, buckets, layout: { x, y } }) => {
   const [left, right] = x.range();
-  const labelLeft = right - estimateLabelWidth(label);
+  const labelLeft = right - estimateLabelWidth(label) - LINE_SAMPLE_WIDTH;
   const valuesUnderLabel = buckets
     .filter(({ endOffset }) => x(endOffset) > labelLeft)
     .map(bucket => bucket.value ?? 0);
+  const baseline = y(Math.max(value, ...valuesUnderLabel)) - LINE_LABEL_GAP;
+  const isLifted = valuesUnderLabel.some(barValue => barValue > value);
+  const labelRight = isLifted ? right - LINE_SAMPLE_WIDTH - LINE_LABEL_GAP : right;
+  const renderLine = (x1, lineY) => (
+    <Line x1={x1} x2={right} y1={lineY} y2={lineY} {...LINE_STYLES.target} />
+  );
 
   return (
     <>
-      <Line x1={left} x2={right} y1={y(value)} y2={y(value)} {...LINE_STYLES.target} />
-      <LineLabel x={right} y={y(Math.max(value, ...valuesUnderLabel)) - LINE_LABEL_GAP}>
+      {renderLine(left, y(value))}
+      {isLifted && renderLine(right - LINE_SAMPLE_WIDTH, baseline - 4)}
+      <LineLabel x={labelRight} y={baseline}>
         {label}
       </LineLabel>
     </>

@@ -128,7 +128,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE,
     zIndex: 1,
   },
-  readoutText: { flex: 1, marginVertical: spacing.sm },
+  // Two lines fit the minimum height, so the chart stays still while a drag changes the text.
+  readoutText: { flex: 1, marginVertical: spacing.xs },
   readoutAction: {
     alignItems: 'flex-end',
     justifyContent: 'center',
