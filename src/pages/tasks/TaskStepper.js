@@ -40,7 +40,8 @@ const Connector = ({ step, nextStep, style }) => {
 export const TaskStepper = ({ status, pastStatuses }) => {
   const { t } = useTranslation();
   const steps = buildTaskSteps(status, pastStatuses);
-  const layout = useIsLargeText() ? verticalStyles : horizontalStyles;
+  const isVertical = useIsLargeText();
+  const layout = isVertical ? verticalStyles : horizontalStyles;
 
   return (
     <View
@@ -59,6 +60,8 @@ export const TaskStepper = ({ status, pastStatuses }) => {
           <Text
             variant={step.state === 'current' ? 'captionStrong' : 'caption'}
             color={step.state === 'current' ? 'text' : 'secondaryText'}
+            // In a row, the longest label already fills its step on a 320 dp screen.
+            {...(!isVertical && { maxFontSizeMultiplier: 1 })}
             style={layout.label}
           >
             {t(`tasks.statuses.${step.status}`)}
