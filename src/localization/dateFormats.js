@@ -92,7 +92,5 @@ export const createDateFormats = ({ language, t, today, deviceTimeZone }) => {
     /** "7 Mar 2027, 9:14", for text that is read on another day */
     fullTimestamp: timestamp =>
       `${formatDate(toDateString(toDeviceTime(timestamp)), 'short', true)}, ${formatTime(timestamp)}`,
-    /** "5 minutes ago" */
-    age: timestamp => moment(Math.min(timestamp, Date.now())).locale(language).fromNow(),
   };
 };

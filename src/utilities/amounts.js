@@ -1,4 +1,4 @@
-export const MAX_AMOUNT = 1e12;
+const MAX_AMOUNT = 1e12;
 
 // Each has the digits before the decimals, plain or in groups of three, and then the decimals.
 const AMOUNT_PATTERNS = {

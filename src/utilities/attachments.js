@@ -17,7 +17,7 @@ export const isImage = ({ mime }) => mime.startsWith('image/');
  * Returns `photo` as a JPEG without metadata, at the highest quality that fits the size limit.
  * @returns {Promise<LocalFile>}
  */
-export const compressPhoto = async ({ imageResizer }, photo, qualities = JPEG_QUALITIES) => {
+const compressPhoto = async ({ imageResizer }, photo, qualities = JPEG_QUALITIES) => {
   const [quality, ...lowerQualities] = qualities;
   const result = await imageResizer.resizeImage(photo.uri, { maxSide: MAX_PHOTO_SIDE, quality });
   if (result.sizeBytes > MAX_ATTACHMENT_BYTES && lowerQualities.length > 0) {

@@ -47,7 +47,7 @@ const getProgressStatus = (plan, { actual, elapsedDays, isOnTrack }) => {
   return isOnTrack ? 'on_track' : 'behind';
 };
 
-export const presentPlan = (db, plan) => {
+const presentPlan = (db, plan) => {
   const entries = findCountedEntries(db, plan.id);
   const actual = sumValues(entries);
   const totalDays = countDaysBetween(plan.startDate, plan.endDate) + 1;
