@@ -2,16 +2,14 @@
 
 from collections.abc import Callable
 
-from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from dev.demo.messages import add_messages
 from dev.demo.plans import add_plans
 from dev.demo.tasks import add_tasks
 from dev.demo.team import add_team
-from dev.demo.tenant import DemoTenant, create_tenant
+from dev.demo.tenant import DemoTenant, create_tenant, has_demo_accounts
 from pacewell.database import create_unpooled_engine
-from pacewell.organisations.models import Organisation
 
 # One step for each feature, run in order.
 DEMO_STEPS: list[Callable[[Session, DemoTenant], None]] = [
@@ -23,10 +21,10 @@ DEMO_STEPS: list[Callable[[Session, DemoTenant], None]] = [
 
 
 def add_demo_data(database_url: str) -> None:
-    """Add the demo supplier in one transaction, unless the database has an organisation."""
+    """Add the demo supplier in one transaction, unless one of its addresses is in use."""
     engine = create_unpooled_engine(database_url)
     with Session(engine) as session, session.begin():
-        if session.scalar(select(func.count(Organisation.id))):
+        if has_demo_accounts(session):
             return
         tenant = create_tenant(session)
         for add_records in DEMO_STEPS:

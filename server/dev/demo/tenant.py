@@ -7,6 +7,7 @@ from pathlib import Path
 from random import Random
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from dev.demo.chains import CHAINS, ChainSpec
@@ -42,6 +43,12 @@ class DemoTenant:
         return next(matches, None)
 
 
+def has_demo_accounts(session: Session) -> bool:
+    """Return whether a user has a demo address, as the benchmark tenant's members also do."""
+    emails = [account["email"] for account in _load_accounts()]
+    return bool(session.scalar(select(func.count()).where(User.email.in_(emails))))
+
+
 def create_tenant(session: Session) -> DemoTenant:
     organisation = Organisation(name="Alder Pharma", country="GB", time_zone=TIME_ZONE)
     session.add(organisation)
@@ -49,9 +56,13 @@ def create_tenant(session: Session) -> DemoTenant:
     tenant = DemoTenant(organisation, get_today(TIME_ZONE), Random(1))
     for spec in CHAINS:
         _add_chain(session, tenant, spec)
-    for account in json.loads(ACCOUNTS_PATH.read_text(encoding="utf-8")):
+    for account in _load_accounts():
         _add_member(session, tenant, account)
     return tenant
+
+
+def _load_accounts() -> list[dict]:
+    return json.loads(ACCOUNTS_PATH.read_text(encoding="utf-8"))
 
 
 def _add_chain(session: Session, tenant: DemoTenant, spec: ChainSpec) -> None:
