@@ -3,10 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../globalStyles';
 
-/** A page's main buttons, side by side, or stacked when their labels do not fit. */
-export const ActionBar = ({ children }) => (
+/**
+ * A page's main buttons, side by side, or stacked when their labels do not fit.
+ * @param {boolean} [props.hasEqualWidths] Gives two buttons half each, as far as the labels allow.
+ */
+export const ActionBar = ({ hasEqualWidths = false, children }) => (
   <View style={styles.bar}>
-    {Children.map(children, child => child && <View style={styles.slot}>{child}</View>)}
+    {Children.toArray(children).map((child, index) => (
+      <View
+        key={child.key}
+        style={[styles.slot, hasEqualWidths && (index === 0 ? styles.half : styles.remainder)]}
+      >
+        {child}
+      </View>
+    ))}
   </View>
 );
 
@@ -22,4 +32,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   slot: { flexGrow: 1, maxWidth: '100%' },
+  // Half of the bar less half of the gap. A zero `flexBasis` would stop the buttons from stacking.
+  half: { minWidth: '48.5%' },
+  remainder: { flexGrow: 100 },
 });

@@ -31,7 +31,7 @@ export const FormPage = ({
       {Boolean(formError) && (
         <Banner isFullWidth tone="error" icon="alert-circle" message={formError} />
       )}
-      <ActionBar>
+      <ActionBar hasEqualWidths>
         {secondaryAction}
         <Button
           label={submitLabel ?? t('common.save')}
