@@ -8,6 +8,7 @@ import { PlatformContext } from './hooks/usePlatform';
 import { RootNavigator } from './navigation/RootNavigator';
 import { NotificationBar } from './pages/common/NotificationBar';
 import { CrashBoundary } from './providers/CrashBoundary';
+import { FooterHeightProvider } from './providers/FooterHeightProvider';
 import { LocalizationProvider } from './providers/LocalizationProvider';
 import { StoreProvider } from './providers/StoreProvider';
 
@@ -23,8 +24,10 @@ export const App = ({ platform, apiUrl, transport = networkTransport }) => (
         <PlatformContext value={platform}>
           <StoreProvider platform={platform} apiUrl={apiUrl} transport={transport}>
             <LocalizationProvider>
-              <RootNavigator />
-              <NotificationBar />
+              <FooterHeightProvider>
+                <RootNavigator />
+                <NotificationBar />
+              </FooterHeightProvider>
             </LocalizationProvider>
           </StoreProvider>
         </PlatformContext>

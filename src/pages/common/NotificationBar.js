@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
@@ -7,14 +7,15 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { radius, spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
+import { FooterHeightContext } from '../../providers/FooterHeightProvider';
 import { notificationDismissed } from '../../reducers/notificationReducer';
 import { Icon } from '../../widgets/Icon';
 import { Text } from '../../widgets/Text';
 
 const CONFIRMATION_DURATION_MS = 2500;
 const WARNING_DURATION_MS = 8000;
-// Clears the tab bar or a page's action bar.
-const BOTTOM_OFFSET = 76;
+// Clears the tab bar.
+const MIN_BOTTOM_OFFSET = 76;
 
 const renderCloseIcon = props => <Icon name="close" {...props} />;
 
@@ -22,6 +23,7 @@ const Notification = ({ notification: { id, text, key, values, error } }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const format = useFormat();
+  const footerHeight = useContext(FooterHeightContext);
   const reason = error && format.error(error);
   const message = text ?? (key ? t(key, { ...values, reason }) : reason);
   const dismiss = () => dispatch(notificationDismissed(id));
@@ -40,7 +42,7 @@ const Notification = ({ notification: { id, text, key, values, error } }) => {
       icon={renderCloseIcon}
       iconAccessibilityLabel={t('common.close')}
       pointerEvents={text ? 'none' : 'box-none'}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={{ bottom: Math.max(MIN_BOTTOM_OFFSET, footerHeight) }}
       style={styles.snackbar}
     >
       <Text color="surface">{message}</Text>
@@ -48,7 +50,7 @@ const Notification = ({ notification: { id, text, key, values, error } }) => {
   );
 };
 
-/** Shows the oldest notification, above the keyboard. */
+/** Shows the oldest notification, above the keyboard and the page's footer. */
 export const NotificationBar = () => {
   const insets = useSafeAreaInsets();
   const notification = useSelector(state => state.notifications[0]);
@@ -69,6 +71,5 @@ export const NotificationBar = () => {
 
 const styles = StyleSheet.create({
   layer: { flex: 1, pointerEvents: 'box-none' },
-  wrapper: { bottom: BOTTOM_OFFSET },
   snackbar: { borderRadius: radius.control, marginHorizontal: spacing.gutter },
 });

@@ -10,6 +10,7 @@ import { Header } from '../../widgets/Header';
 import { IconButton } from '../../widgets/IconButton';
 import { MessagesButton } from '../messages/MessagesButton';
 import { ConnectionStatusButton } from './ConnectionStatusButton';
+import { PageFooter } from './PageFooter';
 import { StaleDataBanner } from './StaleDataBanner';
 
 /**
@@ -65,7 +66,7 @@ export const Page = ({
       <StaleDataBanner resource={resource} offlineMessage={offlineMessage} />
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       <View style={styles.content}>{children}</View>
-      {footer}
+      {footer && <PageFooter>{footer}</PageFooter>}
       <View style={[footer && styles.footerInset, { height: bottomInset }]} />
     </KeyboardAvoidingView>
   );
