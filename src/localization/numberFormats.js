@@ -32,21 +32,32 @@ export const createNumberFormats = ({ locale, t }) => {
       value
     );
 
+  const formatMoney = (value, currency, decimals) =>
+    applyNumberFormat(
+      locale,
+      {
+        minimumFractionDigits: decimals,
+        maximumFractionDigits: decimals,
+        style: 'currency',
+        currency,
+      },
+      value
+    );
+
   /** "6,240" or "€159,120". Money shows all of its decimals or none. */
   const formatValue = (value, measure, maxDecimals = getMaxDecimals(measure)) => {
     if (measure.metric !== 'revenue') return formatNumber(value, maxDecimals);
-    const decimals = Number.isInteger(value) ? 0 : maxDecimals;
-    const options = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
-    return applyNumberFormat(
-      locale,
-      { ...options, style: 'currency', currency: measure.currency },
-      value
-    );
+    return formatMoney(value, measure.currency, Number.isInteger(value) ? 0 : maxDecimals);
   };
 
   return {
     number: formatNumber,
     value: formatValue,
+    /** "6,240" or "€159,120.00". Money shows all of its decimals, so that a column lines up. */
+    columnValue: (value, measure) =>
+      measure.metric === 'revenue'
+        ? formatMoney(value, measure.currency, getMaxDecimals(measure))
+        : formatNumber(value),
     /** "6,240 units" or "€159,120" */
     amount: (value, measure, maxDecimals) => {
       const amount = formatValue(value, measure, maxDecimals);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
@@ -12,6 +12,10 @@ import { Text } from '../../widgets/Text';
 import { WriteStatusChip } from '../../widgets/WriteStatusChip';
 import { FailedWriteActions } from '../common/FailedWriteActions';
 
+// Below this width, a badge or a long amount leaves too little room for the title's words.
+const MIN_REGULAR_WIDTH = 360;
+const MAX_INLINE_AMOUNT_LENGTH = 10;
+
 /**
  * An entry from the server, or a queued one, which has a `write` and no detail page.
  * @param {'store' | 'product' | 'date'} [props.titleField] What tells this list's rows apart.
@@ -21,6 +25,7 @@ export const EntryRow = memo(({ entry, titleField = 'store' }) => {
   const navigation = useNavigation();
   const format = useFormat();
   const membership = useMembership();
+  const { width, fontScale } = useWindowDimensions();
   const { write, isVoided } = entry;
   const isOwn = write || entry.enteredBy === membership?.uid;
 
@@ -35,17 +40,22 @@ export const EntryRow = memo(({ entry, titleField = 'store' }) => {
     entry.source === 'upload' && t('sales.entry.sources.upload'),
     isVoided ? t('sales.entry.voided') : entry.isCorrected && t('sales.entry.corrected')
   );
+  const amountText =
+    titleField === 'product' && entry.metric === 'units'
+      ? format.amount(entry.value, entry)
+      : format.columnValue(entry.value, entry);
+  const isStacked =
+    width / fontScale < MIN_REGULAR_WIDTH &&
+    (Boolean(write) || amountText.length > MAX_INLINE_AMOUNT_LENGTH);
   const amount = (
-    <View style={styles.amount}>
+    <View style={[styles.amount, !isStacked && styles.inlineAmount]}>
       <WriteStatusChip status={write?.status} />
       <Text
         variant="bodyStrong"
         color={isVoided ? 'secondaryText' : 'text'}
         style={[styles.value, isVoided && styles.voided]}
       >
-        {titleField === 'product'
-          ? format.amount(entry.value, entry)
-          : format.value(entry.value, entry)}
+        {amountText}
       </Text>
     </View>
   );
@@ -56,10 +66,12 @@ export const EntryRow = memo(({ entry, titleField = 'store' }) => {
       <ListRow
         title={titles[titleField]}
         subtitle={subtitle}
-        trailing={amount}
+        trailing={!isStacked && amount}
         hasChevron={false}
         onPress={write ? undefined : openEntry}
-      />
+      >
+        {isStacked && amount}
+      </ListRow>
       {write?.status === 'failed' && (
         <View style={styles.failure}>
           <FailedWriteActions write={write} />
@@ -76,8 +88,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    maxWidth: '60%',
   },
+  inlineAmount: { maxWidth: '50%' },
   value: { flexShrink: 1, fontVariant: ['tabular-nums'], textAlign: 'right' },
   voided: { textDecorationLine: 'line-through' },
   failure: { marginTop: -spacing.xs, paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },

@@ -19,12 +19,14 @@ const useColumns = (plan, rows) => {
   const format = useFormat();
   const today = useToday();
 
+  const hasDecimals = rows.some(({ actual }) => !Number.isInteger(actual ?? 0));
+  const formatValue = hasDecimals ? format.columnValue : format.value;
   const isCompact = rows.some(
-    ({ actual }) => format.value(actual ?? 0, plan).length > MAX_AMOUNT_LENGTH
+    ({ actual }) => formatValue(actual ?? 0, plan).length > MAX_AMOUNT_LENGTH
   );
   const formatActual = ({ actual }) => {
     if (actual === null) return null;
-    return isCompact ? format.compact(actual) : format.value(actual, plan);
+    return isCompact ? format.compact(actual) : formatValue(actual, plan);
   };
   const formatLastEntry = ({ lastEntryDate }) => {
     if (!lastEntryDate) return t('sales.stores.never');

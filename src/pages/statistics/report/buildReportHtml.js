@@ -108,7 +108,9 @@ const renderTable = ({ tableName, tableRows, sort }, context) => {
   const renderLabel = (key, label) =>
     label + (key === sort.sortBy ? SORT_ARROWS[sort.sortOrder] : '');
   const renderAmount = (amount, row) =>
-    html`<td class="number">${amount === null ? MISSING_VALUE : format.value(amount, row)}</td>`;
+    html`<td class="number">
+      ${amount === null ? MISSING_VALUE : format.columnValue(amount, row)}
+    </td>`;
 
   return html`<h2>${t(`statistics.report.tables.${tableName}`)}</h2>
     <p class="note">${t('statistics.method')}</p>
