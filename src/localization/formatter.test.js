@@ -20,6 +20,15 @@ test.each([
   expect(buildFormatter('en').amount(value, measure)).toBe(expected);
 });
 
+test.each([
+  [16252, EUROS, '€16,252.00'],
+  [17182.9, EUROS, '€17,182.90'],
+  [16252, { metric: 'revenue', currency: 'JPY' }, 'JP¥16,252'],
+  [6240, UNITS, '6,240'],
+])('in a column, %s in %j reads %s', (value, measure, expected) => {
+  expect(buildFormatter('en').columnValue(value, measure)).toBe(expected);
+});
+
 test('Spanish chosen on an English phone uses Spanish separators', () => {
   expect(buildFormatter('es').number(12345.5)).toBe('12.345,5');
 });
