@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { colors } from '../../globalStyles';
 import { usePermissions } from '../../hooks/useMembership';
 import { ROUTES } from '../../navigation/routes';
 import { ROLES } from '../../utilities/permissions';
-import { Icon } from '../../widgets/Icon';
-import { ListRow } from '../../widgets/ListRow';
+import { Button } from '../../widgets/Button';
 import { PreviewCard } from '../common/PreviewCard';
 import { MemberRow } from './MemberRow';
 import { useChainContacts } from './useChainContacts';
@@ -27,12 +25,10 @@ export const ChainContactsCard = ({ chain }) => {
       onSeeAll={() => navigation.navigate(ROUTES.CONTACTS, { chain })}
     >
       {canInvite && !chain.archived && (
-        <ListRow
-          hasDivider
-          leading={<Icon name="account-plus-outline" color={colors.primary} />}
-          title={t('team.invite.action')}
-          titleColor="primary"
-          hasChevron={false}
+        <Button
+          variant="text"
+          icon="account-plus-outline"
+          label={t('team.invite.action')}
           onPress={() => navigation.navigate(ROUTES.INVITE_FORM, { chainId: chain.id, role })}
         />
       )}
