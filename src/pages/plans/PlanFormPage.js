@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
 import { useCreatePlanMutation, useUpdatePlanMutation } from '../../api/planApi';
 import { useAmountText } from '../../hooks/useAmountText';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useToday } from '../../hooks/useFormat';
+import { useFormat, useToday } from '../../hooks/useFormat';
 import { useMembership } from '../../hooks/useMembership';
 import { useNotify } from '../../hooks/useNotify';
 import { useChainOptions } from '../../hooks/useOptions';
@@ -48,6 +48,7 @@ const useDefaultValues = ({ plan, sourcePlan, chainId }) => {
 export const PlanFormPage = ({ navigation, route }) => {
   const { plan, sourcePlan, chainId } = route.params ?? {};
   const { t } = useTranslation();
+  const format = useFormat();
   const { notify, notifyError } = useNotify();
   const { parseText } = useAmountText();
   const { publishPlan } = usePlanStatusChanges();
@@ -58,6 +59,7 @@ export const PlanFormPage = ({ navigation, route }) => {
   const markSaved = useDiscardGuard(form.formState.isDirty);
   // A retry after a lost reply sends the same id, so the server keeps one draft.
   const [newPlanId] = useState(() => generateUuid());
+  const [startDate, endDate] = useWatch({ control: form.control, name: ['startDate', 'endDate'] });
   const isLocked = Boolean(plan?.hasEntries);
 
   const saveChanges = async body => {
@@ -94,6 +96,8 @@ export const PlanFormPage = ({ navigation, route }) => {
     <FormPage
       form={form}
       title={t(plan ? 'plans.edit.action' : 'plans.new')}
+      // The date fields are below the fold, and Publish is not.
+      subtitle={startDate <= endDate && format.period(startDate, endDate)}
       submitLabel={t(plan ? 'common.save' : 'plans.publish.action')}
       secondaryAction={draftButton}
       onSubmit={submit}
