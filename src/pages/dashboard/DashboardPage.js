@@ -10,13 +10,14 @@ import { PendingInviteBanner } from '../team/PendingInviteBanner';
 import { ActivePlans } from './ActivePlans';
 import { CountTiles } from './CountTiles';
 import { OwnTasks } from './OwnTasks';
+import { ReviewBanner } from './ReviewBanner';
 
 export const DashboardPage = () => {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const membership = useMembership();
-  const { canReadPlans } = usePermissions();
+  const { canCreateTasks, canReadPlans } = usePermissions();
   const resource = useResource(planApi.endpoints.getDashboard);
   const dashboard = resource.data;
 
@@ -24,6 +25,7 @@ export const DashboardPage = () => {
     <>
       {!dashboard.hasChains && <PendingInviteBanner />}
       <CountTiles dashboard={dashboard} />
+      {canCreateTasks && <ReviewBanner />}
     </>
   );
 

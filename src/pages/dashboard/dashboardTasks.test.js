@@ -35,6 +35,16 @@ test('the Open tasks tile clears an earlier assignee filter', async () => {
   expect(await screen.findByText('Shelf labels')).toBeOnTheScreen();
 });
 
+test('the review banner opens the submitted tasks', async () => {
+  await openDashboard('manager');
+  await screen.findByText('1 task is waiting for your review');
+
+  await pressText('Review');
+
+  expect(await screen.findByText('Shelf labels')).toBeOnTheScreen();
+  expect(screen.queryByText('Stock count')).toBeNull();
+});
+
 test('the Unread tile opens the unread conversations', async () => {
   await openDashboard('manager');
 
