@@ -8,8 +8,8 @@ import { PlatformContext } from './hooks/usePlatform';
 import { RootNavigator } from './navigation/RootNavigator';
 import { NotificationBar } from './pages/common/NotificationBar';
 import { CrashBoundary } from './providers/CrashBoundary';
-import { FooterHeightProvider } from './providers/FooterHeightProvider';
 import { LocalizationProvider } from './providers/LocalizationProvider';
+import { NotificationOffsetProvider } from './providers/NotificationOffsetProvider';
 import { StoreProvider } from './providers/StoreProvider';
 
 /**
@@ -24,10 +24,10 @@ export const App = ({ platform, apiUrl, transport = networkTransport }) => (
         <PlatformContext value={platform}>
           <StoreProvider platform={platform} apiUrl={apiUrl} transport={transport}>
             <LocalizationProvider>
-              <FooterHeightProvider>
+              <NotificationOffsetProvider>
                 <RootNavigator />
                 <NotificationBar />
-              </FooterHeightProvider>
+              </NotificationOffsetProvider>
             </LocalizationProvider>
           </StoreProvider>
         </PlatformContext>

@@ -7,7 +7,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { radius, spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
-import { FooterHeightContext } from '../../providers/FooterHeightProvider';
+import { NotificationOffsetContext } from '../../hooks/useNotificationOffset';
 import { notificationDismissed } from '../../reducers/notificationReducer';
 import { Icon } from '../../widgets/Icon';
 import { Text } from '../../widgets/Text';
@@ -23,7 +23,7 @@ const Notification = ({ notification: { id, text, key, values, error } }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const format = useFormat();
-  const footerHeight = useContext(FooterHeightContext);
+  const offset = useContext(NotificationOffsetContext);
   const reason = error && format.error(error);
   const message = text ?? (key ? t(key, { ...values, reason }) : reason);
   const dismiss = () => dispatch(notificationDismissed(id));
@@ -42,7 +42,7 @@ const Notification = ({ notification: { id, text, key, values, error } }) => {
       icon={renderCloseIcon}
       iconAccessibilityLabel={t('common.close')}
       pointerEvents={text ? 'none' : 'box-none'}
-      wrapperStyle={{ bottom: Math.max(MIN_BOTTOM_OFFSET, footerHeight) }}
+      wrapperStyle={{ bottom: Math.max(MIN_BOTTOM_OFFSET, offset) }}
       style={styles.snackbar}
     >
       <Text color="surface">{message}</Text>
@@ -50,7 +50,7 @@ const Notification = ({ notification: { id, text, key, values, error } }) => {
   );
 };
 
-/** Shows the oldest notification, above the keyboard and the page's footer. */
+/** Shows the oldest notification, above the keyboard and the page's main buttons. */
 export const NotificationBar = () => {
   const insets = useSafeAreaInsets();
   const notification = useSelector(state => state.notifications[0]);

@@ -1,20 +1,11 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useContext, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
-import { SetFooterHeightContext } from '../../providers/FooterHeightProvider';
+import { useNotificationOffset } from '../../hooks/useNotificationOffset';
 
-/** Reports its height while its page has focus, so that `NotificationBar` stays above it. */
+/** Keeps notifications above `children`, whose height grows when buttons stack. */
 export const PageFooter = ({ children }) => {
-  const setFooterHeight = useContext(SetFooterHeightContext);
   const [height, setHeight] = useState(0);
-
-  useFocusEffect(
-    useCallback(() => {
-      setFooterHeight(height);
-      return () => setFooterHeight(0);
-    }, [height, setFooterHeight])
-  );
-
+  useNotificationOffset(height);
   return <View onLayout={event => setHeight(event.nativeEvent.layout.height)}>{children}</View>;
 };
