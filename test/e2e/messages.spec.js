@@ -34,11 +34,7 @@ const sendText = async (page, text) => {
 const getBubbleText = (page, text) =>
   page.getByTestId('message-list').getByText(text, { exact: true });
 
-test('acceptance check 8: a message sent offline is pending, then delivered', async ({
-  page,
-  context,
-  request,
-}) => {
+test('a message sent offline is pending, then delivered', async ({ page, context, request }) => {
   const { manager, coordinator, messagesUrl } = await createConversation(request);
   await openConversation(page, manager.email, 'Priya Nair');
   await expect(getBubbleText(page, 'Good morning')).toBeVisible();

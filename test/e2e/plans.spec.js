@@ -23,7 +23,7 @@ const openPlan = async (page, { manager }) => {
   await pressButton(page, /^Vitamin D3/);
 };
 
-test('acceptance 1: a new account creates an organisation', async ({ page, request }) => {
+test('a new account creates an organisation', async ({ page, request }) => {
   const email = generateEmail();
   await page.goto('/');
   await fillField(page, 'Work e-mail', email);
@@ -41,10 +41,7 @@ test('acceptance 1: a new account creates an organisation', async ({ page, reque
   expect(membership.role).toBe('manager');
 });
 
-test('acceptance 2: a new chain and store are listed and offered for a plan', async ({
-  page,
-  request,
-}) => {
+test('a new chain and store are listed and offered for a plan', async ({ page, request }) => {
   await openApp(page, (await createManager(request)).email);
   await pressButton(page, 'Add your first chain');
   await fillField(page, 'Chain name', 'North Line');
@@ -66,7 +63,7 @@ test('acceptance 2: a new chain and store are listed and offered for a plan', as
   await expect(page.getByRole('button', { name: 'Store: Store 12' })).toBeVisible();
 });
 
-test('acceptance 3: entries of 300 and 150 fulfil 45.0% of 1,000', async ({ page, request }) => {
+test('entries of 300 and 150 fulfil 45.0% of 1,000', async ({ page, request }) => {
   await openApp(page, (await createWorkspace(request)).manager.email);
   await pressButton(page, 'Create a plan');
   await selectOption(page, 'Chain', 'North Line');
@@ -82,7 +79,7 @@ test('acceptance 3: entries of 300 and 150 fulfil 45.0% of 1,000', async ({ page
   await expect(page.getByRole('button', { name: /^Vitamin D3.*45\.0%/ })).toBeVisible();
 });
 
-test('acceptance 4: 2 April is refused in a plan for 1–31 March', async ({ page, request }) => {
+test('2 April is refused in a plan for 1–31 March', async ({ page, request }) => {
   const workspace = await createWorkspace(request);
   const year = getDate().slice(0, 4);
   const period = { startDate: `${year}-03-01`, endDate: `${year}-03-31` };

@@ -17,10 +17,7 @@ const addPlanWithSales = async (manager, store, product, value) => {
   await manager.post(`/plans/${plan.id}/entries`, { storeId: store.id, date, value });
 };
 
-test('acceptance check 11: one chain’s statistics are shared as a PDF', async ({
-  page,
-  request,
-}) => {
+test('one chain’s statistics are shared as a PDF', async ({ page, request }) => {
   const { manager, store } = await createWorkspace(request);
   const otherChain = await manager.post('/chains', { name: 'Green Cross' });
   const otherStore = await manager.post('/stores', { chainId: otherChain.id, name: 'Cork' });

@@ -54,7 +54,7 @@ const rejectTask = async (page, reason) => {
   await pressButton(page, 'Reject and send back');
 };
 
-test('acceptance check 5: proof is required before submitting', async ({ page, request }) => {
+test('proof is required before submitting', async ({ page, request }) => {
   const { employee, task } = await createAssignedTask(request, STARTED_TASK);
   await openTask(page, employee.email);
   await pressButton(page, 'Submit proof');
@@ -98,7 +98,7 @@ test('proof shows its progress on a slow connection', async ({ page, request }) 
   await expect(page.getByRole('progressbar', { name: /^Uploading [1-9]\d?%/ })).toBeVisible();
 });
 
-test('acceptance check 6: a rejection needs a reason', async ({ page, openNewPage, request }) => {
+test('a rejection needs a reason', async ({ page, openNewPage, request }) => {
   const { manager, employee, task } = await createAssignedTask(request, {
     statuses: ['in_progress', 'submitted'],
   });
@@ -117,7 +117,7 @@ test('acceptance check 6: a rejection needs a reason', async ({ page, openNewPag
   await expect(employeePage.getByRole('alert')).toContainText('The poster is hidden');
 });
 
-test('acceptance check 9: a 5 MB PDF is refused and not uploaded', async ({ page, request }) => {
+test('a 5 MB PDF is refused and not uploaded', async ({ page, request }) => {
   const { employee } = await createAssignedTask(request, STARTED_TASK);
   const postedUrls = [];
   await openTask(page, employee.email);
