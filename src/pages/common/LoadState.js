@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { isAccessError } from '../../api/sendRequest';
+import { spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
 import { Button } from '../../widgets/Button';
 import { EmptyState } from '../../widgets/EmptyState';
@@ -29,11 +31,11 @@ export const LoadState = ({ resource, skeleton, isCompact = false }) => {
   const retryLabel = kind !== 'locked' && t('common.retry');
 
   return isCompact ? (
-    <ListRow
-      title={title}
-      subtitle={message}
-      trailing={retryLabel && <Button variant="text" label={retryLabel} onPress={refetch} />}
-    />
+    <ListRow title={title} subtitle={message}>
+      {retryLabel && (
+        <Button variant="text" label={retryLabel} onPress={refetch} style={styles.retry} />
+      )}
+    </ListRow>
   ) : (
     <EmptyState
       illustration={kind}
@@ -45,3 +47,7 @@ export const LoadState = ({ resource, skeleton, isCompact = false }) => {
     />
   );
 };
+
+const styles = StyleSheet.create({
+  retry: { alignSelf: 'flex-start', marginBottom: -spacing.sm, marginLeft: -spacing.md },
+});
