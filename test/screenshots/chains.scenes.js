@@ -1,22 +1,20 @@
 import { createManager } from '../e2e/support/api';
 import { fillField, getText, openApp, openTab, pressButton } from '../e2e/support/app';
-import { ALL_ROLES, definePageScenes, defineScene } from './support/scenes';
+import { captureNoResults, openCardList, openChain, searchList } from './support/navigation';
+import { STATE_HANDLERS } from './support/responses';
+import {
+  ALL_ROLES,
+  definePageScenes,
+  defineScene,
+  defineWorkspaceScene,
+  goOffline,
+} from './support/scenes';
 
 const openChains = ({ page, t }) => openTab(page, t('common.tabs.chains'));
 
-const openChain = async context => {
-  await openChains(context);
-  await pressButton(context.page, /^North Line/);
-};
-
 const openStores = async context => {
   await openChain(context);
-  // The stores' "See all" is the first only once they have loaded.
-  await getText(context.page, /^(Baxtergate|Harbour Road)/).waitFor();
-  await context.page
-    .getByRole('button', { name: context.t('common.seeAll') })
-    .first()
-    .click();
+  await openCardList(context, context.t('chains.stores'));
 };
 
 definePageScenes('chains', { roles: ALL_ROLES, requests: /api\/chains(\?|$)/, open: openChains });
@@ -28,12 +26,21 @@ definePageScenes('chain', {
   open: openChain,
 });
 
-defineScene('stores', ['manager'], async context => {
+defineScene('chains--no-results', ['manager'], async context => {
+  await openChains(context);
+  await captureNoResults(context);
+});
+
+definePageScenes('stores', {
+  roles: ALL_ROLES,
+  requests: /api\/stores\?/,
+  open: openStores,
+  filter: searchList,
+});
+
+defineScene('stores--no-results', ['manager'], async context => {
   await openStores(context);
-  await context.capture();
-  await context.page.getByRole('searchbox').fill('zzz');
-  await getText(context.page, context.t('common.noResults.title')).waitFor();
-  await context.capture('no-results');
+  await captureNoResults(context);
 });
 
 definePageScenes('store', {
@@ -65,4 +72,40 @@ defineScene('first-chain', [], async context => {
   await pressButton(page, t('common.close'));
   await pressButton(page, t('chains.store.add'));
   await capture('store-form', { isWhole: true });
+});
+
+defineScene('store-form', ['manager'], async context => {
+  const { page, t, capture } = context;
+  await openStores(context);
+  await pressButton(page, /^Harbour Road/);
+  await pressButton(page, t('chains.store.edit'));
+  await capture('edit', { isWhole: true });
+  await fillField(page, t('chains.store.city'), 'Kingston upon Hull');
+  await page.route(/api\/stores\/./, STATE_HANDLERS.error);
+  await pressButton(page, t('common.save'));
+  await page.getByRole('alert').waitFor();
+  await capture('save-failed');
+  await page.route(/api\/stores\/./, STATE_HANDLERS.loading);
+  await pressButton(page, t('common.save'));
+  await capture('saving');
+  await goOffline(page);
+  await capture('offline');
+});
+
+defineWorkspaceScene('chain-archive', ['manager'], async context => {
+  const { page, t, user, workspace, capture } = context;
+  await user.patch(`/stores/${workspace.store.id}`, { status: 'closed' });
+  await openApp(page, user.email);
+  await openChain(context);
+  await pressButton(page, /^Store 12/);
+  await capture('closed-store', { isWhole: true });
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('common.moreActions'));
+  await pressButton(page, t('chains.archive.action'));
+  await capture('confirm');
+  await pressButton(page, t('chains.archive.confirm'));
+  await getText(page, t('chains.archivedNotice')).waitFor();
+  await capture('archived', { isWhole: true });
+  await pressButton(page, t('common.back'));
+  await capture('list');
 });

@@ -2,6 +2,7 @@ import { Buffer } from 'node:buffer';
 
 import { addMember, createManager } from '../e2e/support/api';
 import { chooseFile, fillField, getText, openApp, pressButton } from '../e2e/support/app';
+import { captureNoResults } from './support/navigation';
 import { ALL_ROLES, definePageScenes, defineScene } from './support/scenes';
 
 const openMessages = ({ page, t }) => pressButton(page, new RegExp(`^${t('messages.title')}`));
@@ -27,19 +28,31 @@ definePageScenes('conversations', {
   open: openMessages,
 });
 
+const CONTACT_NAMES = {
+  manager: /^Priya Nair/,
+  rep: /^Sam Ellis/,
+  coordinator: /^Maya Okafor/,
+  employee: /^Tom Whitfield/,
+};
+
 definePageScenes('conversation', {
-  roles: ['manager'],
+  roles: ALL_ROLES,
   requests: /api\/conversations\/.+\/messages/,
   open: async context => {
     await skipReadReceipts(context);
-    await openConversation(context, /^Priya Nair/);
+    await openConversation(context, CONTACT_NAMES[context.role ?? 'manager']);
   },
 });
 
 definePageScenes('new-conversation', {
-  roles: ['manager', 'employee'],
+  roles: ALL_ROLES,
   requests: /api\/contacts/,
   open: context => openConversation(context, context.t('messages.new')),
+});
+
+defineScene('new-conversation--no-results', ['manager'], async context => {
+  await openConversation(context, context.t('messages.new'));
+  await captureNoResults(context);
 });
 
 defineScene('task-conversation', ['manager'], async context => {

@@ -1,6 +1,7 @@
 import { createManager, createWorkspace } from '../e2e/support/api';
 import { fillField, openApp, openTab, pressButton } from '../e2e/support/app';
-import { ALL_ROLES, definePageScenes, defineScene } from './support/scenes';
+import { openCardList, openChain, searchList } from './support/navigation';
+import { ALL_ROLES, definePageScenes, defineScene, OFFICE_ROLES } from './support/scenes';
 
 // The demo plan that shows each state, by a pattern for its card.
 const PLAN_STATES = {
@@ -29,9 +30,19 @@ const searchPlans = async (context, text) => {
 definePageScenes('dashboard', { roles: ALL_ROLES, requests: /api\/dashboard/, open: () => {} });
 
 definePageScenes('plans', {
-  roles: ['manager', 'coordinator'],
+  roles: OFFICE_ROLES,
   requests: /api\/plans(\?|$)/,
   open: openPlans,
+});
+
+definePageScenes('chain-plans', {
+  roles: OFFICE_ROLES,
+  requests: /api\/plans\?/,
+  open: async context => {
+    await openChain(context);
+    await openCardList(context, context.t('common.tabs.plans'));
+  },
+  filter: context => searchList(context, 'Vitamin'),
 });
 
 defineScene('plans--no-results', ['rep'], async context => {
@@ -40,7 +51,7 @@ defineScene('plans--no-results', ['rep'], async context => {
 });
 
 definePageScenes('plan', {
-  roles: ['manager', 'rep', 'coordinator'],
+  roles: OFFICE_ROLES,
   requests: /api\/plans\/./,
   open: ({ page }) => pressButton(page, /^Vitamin D3/),
 });

@@ -1,6 +1,6 @@
 import { createManager } from '../e2e/support/api';
 import { getText, openApp, openTab, pressButton } from '../e2e/support/app';
-import { ALL_ROLES, definePageScenes, defineScene } from './support/scenes';
+import { ALL_ROLES, definePageScenes, defineScene, goOffline } from './support/scenes';
 
 const openProfile = async ({ page, t }) => {
   await openTab(page, t('common.tabs.more'));
@@ -19,25 +19,27 @@ defineScene('profile', ALL_ROLES, async context => {
 
 defineScene('profile-offline', ['employee'], async context => {
   await openProfile(context);
-  await context.page.unrouteAll({ behavior: 'ignoreErrors' });
-  await context.page.context().setOffline(true);
+  await goOffline(context.page);
   await context.capture();
 });
 
-defineScene('profile-forms', ['manager'], async context => {
+defineScene('profile-form', ALL_ROLES, async context => {
+  await openProfile(context);
+  await pressButton(context.page, context.t('profile.editShort'));
+  await context.capture();
+});
+
+defineScene('organisation-form', ['manager'], async context => {
   const { page, t, capture } = context;
   await openProfile(context);
-  await pressButton(page, t('profile.editShort'));
-  await capture('personal');
-  await pressButton(page, t('common.close'));
   await pressButton(page, t('profile.organisation.change'));
-  await capture('organisation');
+  await capture();
   await pressButton(page, `${t('profile.organisation.timeZone')}:`);
   await capture('time-zone-picker');
 });
 
 definePageScenes('deletion', {
-  roles: ['rep', 'manager'],
+  roles: ALL_ROLES,
   requests: /api\/me\/deletion/,
   open: openDeletion,
 });

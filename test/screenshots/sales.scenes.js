@@ -1,7 +1,15 @@
 import { createWorkspace } from '../e2e/support/api';
 import { fillField, getText, openApp, pressButton } from '../e2e/support/app';
 import { createActivePlan, getDate } from '../e2e/support/plans';
-import { definePageScenes, defineScene } from './support/scenes';
+import { openCardList, searchList, captureNoResults } from './support/navigation';
+import { STATE_HANDLERS } from './support/responses';
+import {
+  definePageScenes,
+  defineScene,
+  defineWorkspaceScene,
+  goOffline,
+  OFFICE_ROLES,
+} from './support/scenes';
 
 const buildValues = (count, getValue) =>
   Array.from({ length: count }, (_, index) => getValue(index));
@@ -39,11 +47,16 @@ const openStoreTable = async context => {
 
 const openEntries = async context => {
   await openPlan(context);
-  await context.page
-    .getByRole('button', { name: context.t('common.seeAll') })
-    .first()
-    .click();
+  await openCardList(context, context.t('sales.entries.title'));
 };
+
+const openPlanStore = async context => {
+  await openStoreTable(context);
+  await pressButton(context.page, /^Market Square/);
+};
+
+const includeVoidedEntries = ({ page, t }) =>
+  page.getByRole('checkbox', { name: t('sales.entries.includeVoided') }).click();
 
 const captureChart = async ({ page, t, capture }) => {
   await page.getByRole('slider').evaluate(chart => chart.scrollIntoView({ block: 'end' }));
@@ -79,56 +92,74 @@ Object.entries(CHART_EXTREMES).forEach(([name, { days, target, values, step = 1 
 );
 
 definePageScenes('plan-stores', {
-  roles: ['manager'],
-  requests: /store-totals\?.*sortBy/,
-  open: async context => {
-    await openStoreTable(context);
-    await pressButton(
-      context.page,
-      context.t('common.sort.by', { label: context.t('sales.stores.lastEntry') })
-    );
-  },
+  roles: OFFICE_ROLES,
+  requests: /store-totals/,
+  open: openStoreTable,
+  filter: searchList,
 });
 
-defineScene('plan-store', ['manager'], async context => {
+defineScene('plan-stores--no-results', ['manager'], async context => {
+  await openStoreTable(context);
+  await captureNoResults(context);
+});
+
+defineScene('plan-stores--flagged', ['manager'], async context => {
   const { page, t, capture } = context;
   await openPlan(context);
   await pressButton(page, t('sales.stores.flaggedCount', { count: 2, amount: 2 }));
-  await capture('flagged-stores');
-  await pressButton(page, /^Market Square/);
-  await capture('', { isWhole: true });
-});
-
-defineScene('entries--empty', ['coordinator'], async context => {
-  const { page, t, capture } = context;
-  await page.route(/entries\?.*includeVoided/, route =>
-    route.fulfill({ json: { items: [], nextCursor: null } })
-  );
-  await openEntries(context);
-  await page.getByRole('checkbox', { name: t('sales.entries.includeVoided') }).click();
+  await pressButton(page, t('common.sort.by', { label: t('sales.stores.lastEntry') }));
   await capture();
 });
 
+definePageScenes('plan-store', {
+  roles: OFFICE_ROLES,
+  requests: /(daily-totals|entries)\?.*storeId/,
+  open: openPlanStore,
+});
+
 definePageScenes('entries', {
-  roles: ['manager'],
-  requests: /entries\?.*includeVoided/,
+  roles: OFFICE_ROLES,
+  requests: /entries(\?|$)/,
+  open: openEntries,
+  filter: includeVoidedEntries,
+});
+
+defineScene('entries--empty', ['coordinator'], async context => {
+  await context.page.route(/entries\?.*includeVoided/, route =>
+    route.fulfill({ json: { items: [], nextCursor: null } })
+  );
+  await openEntries(context);
+  await includeVoidedEntries(context);
+  await context.capture();
+});
+
+defineScene('entries--next-page-failed', ['manager'], async context => {
+  const { page, t, capture } = context;
+  await page.route(/entries\?.*cursor/, STATE_HANDLERS.error);
+  await openEntries(context);
+  const retryButton = page.getByRole('button', { name: t('common.loadMoreFailed') });
+  await page.mouse.move(100, 400);
+  while (!(await retryButton.isVisible())) await page.mouse.wheel(0, 600);
+  await retryButton.scrollIntoViewIfNeeded();
+  await capture();
+});
+
+definePageScenes('entry', {
+  roles: OFFICE_ROLES,
+  requests: /entries\/./,
   open: async context => {
     await openEntries(context);
-    await context.page
-      .getByRole('checkbox', { name: context.t('sales.entries.includeVoided') })
-      .click();
+    await pressButton(context.page, /^Harbour Road/);
   },
 });
 
-defineScene('entry', [], async context => {
-  const { page, request, t, capture } = context;
-  const workspace = await createWorkspace(request);
-  const { manager, store } = workspace;
+defineWorkspaceScene('own-entry', OFFICE_ROLES, async context => {
+  const { page, t, workspace, user, capture } = context;
   const plan = await createActivePlan(workspace);
   const url = `/plans/${plan.id}/entries`;
-  const entry = await manager.post(url, { storeId: store.id, date: getDate(), value: 200 });
-  await manager.patch(`${url}/${entry.id}`, { value: 20 });
-  await openApp(page, manager.email);
+  const entry = await user.post(url, { storeId: workspace.store.id, date: getDate(), value: 200 });
+  await user.patch(`${url}/${entry.id}`, { value: 20 });
+  await openApp(page, user.email);
   await openPlan(context);
   await pressButton(page, new RegExp(t('sales.entry.corrected')));
   await capture('corrected');
@@ -141,6 +172,25 @@ defineScene('entry', [], async context => {
   await getText(page, t('sales.entry.voidedNotice')).waitFor();
   await capture('voided');
 });
+
+defineScene('entry-form', OFFICE_ROLES, async context => {
+  const { page, t, capture } = context;
+  await openPlan(context);
+  await pressButton(page, t('sales.add'));
+  await capture();
+});
+
+Object.entries(STATE_HANDLERS).forEach(([state, handleRequest]) =>
+  defineScene(`store-picker--${state}`, [], async context => {
+    const { page, t, capture } = context;
+    await page.route(/api\/stores\?/, handleRequest);
+    await openApp(page, 'manager@example.com');
+    await openPlan(context);
+    await pressButton(page, t('sales.add'));
+    await pressButton(page, `${t('chains.store.title')}:`);
+    await capture('', { isLoading: state === 'loading' });
+  })
+);
 
 defineScene('entry-form', [], async context => {
   const { page, request, t, capture } = context;
@@ -163,8 +213,7 @@ defineScene('entry-form', [], async context => {
   await capture('above-target');
   await pressButton(page, t('sales.form.goBack'));
 
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await page.context().setOffline(true);
+  await goOffline(page);
   await fillField(page, t('sales.form.value.units'), '36');
   await capture('offline');
   await pressButton(page, t('common.save'), { exact: true });

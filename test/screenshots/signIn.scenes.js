@@ -1,5 +1,6 @@
 import { generateEmail, getSignInCode } from '../e2e/support/api';
-import { fillField, getText, pressButton } from '../e2e/support/app';
+import { fillField, getText, openTab, pressButton } from '../e2e/support/app';
+import { STATE_HANDLERS } from './support/responses';
 import { defineScene } from './support/scenes';
 
 defineScene('sign-in', [], async ({ page, request, t, capture }) => {
@@ -24,4 +25,23 @@ defineScene('sign-in', [], async ({ page, request, t, capture }) => {
   await capture('create-organisation');
   await pressButton(page, `${t('signIn.organisation.country')}:`);
   await capture('country-picker');
+});
+
+defineScene('sign-in--offline', [], async ({ page, t, capture }) => {
+  await page.route(/auth\/code/, STATE_HANDLERS['offline-empty']);
+  await page.goto('/');
+  await fillField(page, t('signIn.email'), generateEmail());
+  await pressButton(page, t('signIn.sendCode'));
+  await page.getByRole('alert').waitFor();
+  await capture();
+});
+
+defineScene('session-expired', ['rep'], async ({ page, t, capture }) => {
+  await page.route(/api\/statistics/, route =>
+    route.fulfill({ status: 401, json: { code: 'unauthenticated', message: '', params: {} } })
+  );
+  await openTab(page, t('common.tabs.more'));
+  await pressButton(page, t('statistics.title'));
+  await getText(page, t('signIn.sessionExpired')).waitFor();
+  await capture();
 });

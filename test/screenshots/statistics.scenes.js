@@ -1,6 +1,7 @@
 import { createManager } from '../e2e/support/api';
 import { openApp, openTab, pressButton } from '../e2e/support/app';
-import { definePageScenes, defineScene } from './support/scenes';
+import { getOutputDirectory } from './support/capture';
+import { definePageScenes, defineScene, OFFICE_ROLES } from './support/scenes';
 
 const LONG_REPORT_ROW_COUNT = 300;
 
@@ -20,12 +21,12 @@ const printReport = async ({ page, t }, name) => {
   await page.waitForFunction(() => window.sharedFiles.length > 0);
   const reportPage = await page.context().newPage();
   await reportPage.setContent(await page.evaluate(() => window.sharedFiles.pop().html));
-  const path = `screenshots/${t.lng}/${name}.pdf`;
+  const path = `${getOutputDirectory(t.lng)}/${name}.pdf`;
   await reportPage.pdf({ path, preferCSSPageSize: true });
 };
 
 definePageScenes('statistics', {
-  roles: ['manager', 'rep', 'coordinator'],
+  roles: OFFICE_ROLES,
   requests: /api\/statistics/,
   open: openStatistics,
 });
@@ -51,6 +52,13 @@ defineScene('statistics-scrolled', ['manager'], async context => {
 
 defineScene('statistics-empty', [], async context => {
   await openApp(context.page, (await createManager(context.request)).email);
+  await openStatistics(context);
+  await context.capture();
+});
+
+defineScene('crash', ['manager'], async context => {
+  // A response without its fields makes the page throw while rendering.
+  await context.page.route(/api\/statistics/, route => route.fulfill({ json: {} }));
   await openStatistics(context);
   await context.capture();
 });

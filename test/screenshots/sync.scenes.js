@@ -1,6 +1,6 @@
 import { getText, pressButton } from '../e2e/support/app';
 import { createAssignedTask, openTask } from '../e2e/support/tasks';
-import { ALL_ROLES, defineScene } from './support/scenes';
+import { ALL_ROLES, defineScene, goOffline } from './support/scenes';
 
 defineScene('sync-status', ALL_ROLES, async ({ page, t, capture }) => {
   await pressButton(page, t('sync.title'));
@@ -12,9 +12,7 @@ defineScene('sync-status', [], async ({ page, request, t, capture }) => {
   await employee.patch('/me', { language: t.lng });
   await openTask(page, employee.email, t('common.tabs.tasks'));
   await page.getByRole('button', { name: t('tasks.start') }).waitFor();
-  // A routed request is sent by the test runner, which stays online.
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, t('tasks.start'));
   await pressButton(page, t('sync.title'));
   await getText(page, t('sync.state.offline')).waitFor();

@@ -9,8 +9,22 @@ import {
   selectOption,
 } from '../e2e/support/app';
 import { createCameraPhoto } from '../e2e/support/photos';
-import { buildPdf, createAssignedTask, openTask, TASK_TITLE } from '../e2e/support/tasks';
-import { ALL_ROLES, definePageScenes, defineScene } from './support/scenes';
+import {
+  buildPdf,
+  createAssignedTask,
+  createTask,
+  openTask,
+  TASK_TITLE,
+} from '../e2e/support/tasks';
+import { openCardList, openChain } from './support/navigation';
+import {
+  ALL_ROLES,
+  definePageScenes,
+  defineScene,
+  defineWorkspaceScene,
+  goOffline,
+  OFFICE_ROLES,
+} from './support/scenes';
 
 const openTasks = ({ page, t }) => openTab(page, t('common.tabs.tasks'));
 
@@ -45,13 +59,16 @@ defineScene('tasks-from-dashboard', ['manager', 'employee'], async ({ page, t, c
   await capture('overdue');
 });
 
-defineScene('store-tasks', ['employee'], async ({ page, t, capture }) => {
-  await openTab(page, t('common.tabs.chains'));
-  await pressButton(page, /^North Line/);
-  await pressButton(page, /^Store 12/);
-  await capture('card', { isWhole: true });
-  await pressButton(page, t('common.seeAll'));
-  await capture();
+definePageScenes('store-tasks', {
+  roles: ALL_ROLES,
+  requests: /api\/tasks\?.*storeId/,
+  open: async context => {
+    await openChain(context);
+    await openCardList(context, context.t('chains.stores'));
+    await pressButton(context.page, /^Store 12/);
+    await openCardList(context, context.t('common.tabs.tasks'));
+  },
+  filter: ({ page, t }) => pressChip(page, t('tasks.statuses.done')),
 });
 
 defineScene('tasks--empty', [], async context => {
@@ -63,7 +80,7 @@ defineScene('tasks--empty', [], async context => {
 });
 
 definePageScenes('task', {
-  roles: ['employee', 'manager'],
+  roles: ['employee', ...OFFICE_ROLES],
   requests: /api\/tasks\/[\da-f-]{36}$/,
   open: context => openDemoTask(context, /^Vitamin D window display/),
 });
@@ -91,14 +108,14 @@ defineScene('task-done', ['manager'], async context => {
   await capture('cancelled');
 });
 
-defineScene('task-form', ['manager', 'coordinator'], async context => {
+defineScene('task-form', OFFICE_ROLES, async context => {
   const { page, t, role, capture } = context;
   await openTasks(context);
   await pressButton(page, t('tasks.add'));
   await pressButton(page, t('tasks.form.create', { count: 1 }));
   await capture('errors', { isWhole: true });
   await fillField(page, t('tasks.form.title'), 'Hay fever counter display');
-  if (role === 'manager') await selectOption(page, t('tasks.form.chain'), 'North Line');
+  if (role !== 'coordinator') await selectOption(page, t('tasks.form.chain'), 'North Line');
   await pressButton(page, `${t('tasks.form.stores')}:`);
   await capture('stores');
   await pressButton(page, t('common.doneSelecting', { count: 0 }));
@@ -106,14 +123,34 @@ defineScene('task-form', ['manager', 'coordinator'], async context => {
   await capture('whole-chain', { isWhole: true });
 });
 
-defineScene('task-edit', ['manager'], async context => {
-  const { page, t, capture } = context;
-  await openDemoTask(context, /^Vitamin D window display/);
+defineWorkspaceScene('task-assigner', OFFICE_ROLES, async context => {
+  const { page, t, workspace, user, capture } = context;
+  const task = await createTask(user, workspace.store);
+  await openTask(page, user.email, t('common.tabs.tasks'));
   await openMenuAction(context, 'tasks.form.edit');
-  await capture('', { isWhole: true });
+  await capture('edit', { isWhole: true });
+  await pressButton(page, t('common.close'));
+  await openMenuAction(context, 'tasks.reassign.action');
+  await capture('reassign');
   await pressButton(page, t('common.close'));
   await openMenuAction(context, 'tasks.cancel.action');
   await capture('cancel');
+  await pressButton(page, t('tasks.cancel.keep'));
+  for (const status of ['in_progress', 'submitted']) {
+    await workspace.employee.post(`/tasks/${task.id}/status`, { status });
+  }
+  await pressButton(page, t('tasks.reject.open'));
+  await capture('reject');
+});
+
+defineWorkspaceScene('task-assignee', ALL_ROLES, async context => {
+  const { page, t, workspace, user, capture } = context;
+  const assigneeUid = (await user.get('/me')).membership.uid;
+  await createTask(workspace.manager, workspace.store, { assigneeUid });
+  await openTask(page, user.email, t('common.tabs.tasks'));
+  await pressButton(page, t('tasks.start'));
+  await pressButton(page, t('tasks.proof.openOptional'));
+  await capture('submit');
 });
 
 defineScene('task-leaver', [], async ({ page, request, t, capture }) => {
@@ -130,8 +167,7 @@ defineScene('submit-proof', [], async ({ page, request, t, capture }) => {
   await employee.patch('/me', { language: t.lng });
   await openTask(page, employee.email, t('common.tabs.tasks'));
   await getText(page, t('tasks.history')).waitFor();
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, t('tasks.start'));
   await pressButton(page, t('tasks.proof.open'));
   await capture('empty');

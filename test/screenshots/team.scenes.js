@@ -8,9 +8,8 @@ import {
   selectOption,
 } from '../e2e/support/app';
 import { createAssignedTask, openTask } from '../e2e/support/tasks';
-import { ALL_ROLES, definePageScenes, defineScene } from './support/scenes';
-
-const TEAM_ROLES = ['manager', 'rep', 'coordinator'];
+import { captureNoResults, openCardList, openChain, searchList } from './support/navigation';
+import { ALL_ROLES, definePageScenes, defineScene, OFFICE_ROLES } from './support/scenes';
 
 const openMore = ({ page, t }) => openTab(page, t('common.tabs.more'));
 
@@ -29,11 +28,9 @@ const openInvites = async context => {
   await context.page.getByRole('checkbox', { name: context.t('team.invites') }).click();
 };
 
-const openContacts = async ({ page, t }) => {
-  await openTab(page, t('common.tabs.chains'));
-  await pressButton(page, /^North Line/);
-  await getText(page, /^Priya Nair/).waitFor();
-  await pressButton(page, t('common.seeAll'));
+const openContacts = async context => {
+  await openChain(context);
+  await openCardList(context, context.t('team.contacts.title'));
 };
 
 defineScene('more', ALL_ROLES, async context => {
@@ -41,11 +38,11 @@ defineScene('more', ALL_ROLES, async context => {
   await context.capture();
 });
 
-definePageScenes('team', { roles: TEAM_ROLES, requests: /api\/members(\?|$)/, open: openTeam });
+definePageScenes('team', { roles: OFFICE_ROLES, requests: /api\/members(\?|$)/, open: openTeam });
 
 // Opened from a chain's contacts, because the Team list's copy would replace the loading states.
 definePageScenes('member', {
-  roles: TEAM_ROLES,
+  roles: OFFICE_ROLES,
   requests: /api\/members\/./,
   open: async context => {
     await openContacts(context);
@@ -53,7 +50,7 @@ definePageScenes('member', {
   },
 });
 
-definePageScenes('invites', { roles: TEAM_ROLES, requests: /api\/invites/, open: openInvites });
+definePageScenes('invites', { roles: OFFICE_ROLES, requests: /api\/invites/, open: openInvites });
 
 definePageScenes('your-invites', {
   roles: ['invited'],
@@ -61,12 +58,9 @@ definePageScenes('your-invites', {
   open: () => {},
 });
 
-defineScene('team-no-results', ['manager'], async context => {
-  const { page, t, capture } = context;
+defineScene('team--no-results', ['manager'], async context => {
   await openTeam(context);
-  await page.getByPlaceholder(t('team.search')).fill('Zebra');
-  await getText(page, t('common.noResults.title')).waitFor();
-  await capture();
+  await captureNoResults(context);
 });
 
 defineScene('member-actions', ['manager'], async context => {
@@ -101,9 +95,16 @@ defineScene('invite-form', ['manager', 'coordinator'], async context => {
   await capture('invalid');
 });
 
-defineScene('contacts', ['manager', 'employee'], async context => {
+definePageScenes('contacts', {
+  roles: ALL_ROLES,
+  requests: /api\/contacts/,
+  open: openContacts,
+  filter: context => searchList(context, 'Sam'),
+});
+
+defineScene('contacts--no-results', ['manager'], async context => {
   await openContacts(context);
-  await context.capture();
+  await captureNoResults(context);
 });
 
 defineScene('joining', [], async ({ page, request, t, capture }) => {

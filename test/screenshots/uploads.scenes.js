@@ -1,7 +1,9 @@
 import { chooseFile, getText, openApp, openTab, pressButton } from '../e2e/support/app';
+import { createActivePlan } from '../e2e/support/plans';
 import { buildCsv, createPlanWorkspace, getDate } from '../e2e/support/uploads';
+import { openCardList } from './support/navigation';
 import { STATE_HANDLERS } from './support/responses';
-import { defineScene } from './support/scenes';
+import { defineScene, defineWorkspaceScene, goOffline, OFFICE_ROLES } from './support/scenes';
 
 const PRODUCTS = [
   ...['1000 IU', '2000 IU', 'drops'].map(variant => `Vitamin D3 ${variant}`),
@@ -57,8 +59,7 @@ defineScene('sales-upload', [], async context => {
   await pressButton(page, t('imports.commitSkipping', { count: 21, amount: 21, skipped: 2 }));
   await getText(page, t('imports.history.title'), { exact: true }).waitFor();
   await capture('plan', { isWhole: true });
-  await pressButton(page, t('common.seeAll'));
-  await capture('history');
+  await openCardList(context, t('imports.history.title'));
   await pressButton(page, t('imports.undo.action'));
   await capture('undo');
   await pressButton(page, t('imports.undo.confirm'));
@@ -124,6 +125,36 @@ defineScene('sales-upload-failures', [], async context => {
   await page.route(/preview/, STATE_HANDLERS.loading);
   await pressButton(page, t('common.retry'));
   await capture('sending', { isLoading: true });
+});
+
+// The history opens with the data of its card on the plan, so it has no first load of its own.
+defineWorkspaceScene('upload-history', OFFICE_ROLES, async context => {
+  const { page, t, role, workspace, user, capture } = context;
+  const openHistory = () => openCardList(context, t('imports.history.title'));
+  await createActivePlan(workspace);
+  await openApp(page, user.email);
+  await pressButton(page, /Vitamin D3/);
+  for (const offset of [-2, -1]) {
+    const report = buildCsv('sales.csv', ['Store,Date,Units', `0012,${getDate(offset)},20`]);
+    await pressButton(page, t('imports.sales.action'), { exact: true });
+    await chooseFile(page, t('imports.choose'), report);
+    await pressButton(page, t('imports.commit', { count: 1, amount: 1 }));
+  }
+  await openHistory();
+  await capture();
+  if (role !== 'manager') return;
+
+  await page.route(/imports$/, STATE_HANDLERS.error);
+  await page.reload();
+  await pressButton(page, /Vitamin D3/);
+  await openHistory();
+  await capture('refresh-failed');
+  await goOffline(page);
+  await capture('offline-cached');
+  await page.route(/imports$/, STATE_HANDLERS['not-accessible']);
+  await page.context().setOffline(false);
+  await getText(page, t('common.loadFailure.locked.title')).waitFor();
+  await capture('not-accessible');
 });
 
 defineScene('store-upload', [], async ({ page, request, t, capture }) => {

@@ -22,20 +22,25 @@ export const createStaffedWorkspace = async request => {
   return { ...workspace, employee };
 };
 
-/** A staffed workspace with a `task`, which its employee has moved through `statuses`. */
-export const createAssignedTask = async (request, { statuses = [], ...fields } = {}) => {
-  const workspace = await createStaffedWorkspace(request);
-  const { items } = await workspace.manager.post('/tasks', {
-    storeIds: [workspace.store.id],
+export const createTask = async (assigner, store, fields) => {
+  const { items } = await assigner.post('/tasks', {
+    storeIds: [store.id],
     title: TASK_TITLE,
     type: 'display',
     dueDate: '2099-03-31',
     ...fields,
   });
+  return items[0];
+};
+
+/** A staffed workspace with a `task`, which its employee has moved through `statuses`. */
+export const createAssignedTask = async (request, { statuses = [], ...fields } = {}) => {
+  const workspace = await createStaffedWorkspace(request);
+  const task = await createTask(workspace.manager, workspace.store, fields);
   for (const status of statuses) {
-    await workspace.employee.post(`/tasks/${items[0].id}/status`, { status });
+    await workspace.employee.post(`/tasks/${task.id}/status`, { status });
   }
-  return { ...workspace, task: items[0] };
+  return { ...workspace, task };
 };
 
 export const openTask = async (page, email, tabName = 'Tasks') => {

@@ -1,0 +1,53 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+import { scaleText, TEXT_SCALE } from './textScale';
+
+const SETTLE_DELAY_MS = 500;
+const MAX_PAGE_HEIGHT = 2400 * TEXT_SCALE;
+const BLOCKING_IMPACTS = ['serious', 'critical'];
+
+const measureOverflow = page =>
+  page.evaluate(() =>
+    Math.max(
+      ...[...document.querySelectorAll('#root div')]
+        .filter(element => getComputedStyle(element).overflowY === 'auto')
+        .filter(element => !element.closest('[aria-hidden=true]'))
+        .map(element => element.scrollHeight - element.clientHeight),
+      0
+    )
+  );
+
+const checkAccessibility = async page => {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const findings = violations
+    .filter(({ impact }) => BLOCKING_IMPACTS.includes(impact))
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
+  expect.soft(findings).toEqual([]);
+};
+
+const waitForLayout = async page => {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  if (TEXT_SCALE > 1) await scaleText(page);
+};
+
+export const waitUntilLoaded = page =>
+  expect(page.getByRole('progressbar', { name: /Loading|Cargando/ })).toHaveCount(0);
+
+export const getOutputDirectory = language =>
+  `screenshots/${TEXT_SCALE > 1 ? `${language}-large` : language}`;
+
+/** Saves and checks the screen. `isWhole` lengthens the viewport to show what scrolls. */
+export const captureScreen = async (page, { language, fileName, isWhole, isLoading }) => {
+  if (!isLoading) await waitUntilLoaded(page);
+  await waitForLayout(page);
+  const viewport = page.viewportSize();
+  if (isWhole) {
+    const height = Math.min(viewport.height + (await measureOverflow(page)), MAX_PAGE_HEIGHT);
+    await page.setViewportSize({ ...viewport, height });
+    await waitForLayout(page);
+  }
+  await page.screenshot({ path: `${getOutputDirectory(language)}/${fileName}.png` });
+  if (language === 'en') await checkAccessibility(page);
+  await page.setViewportSize(viewport);
+};
