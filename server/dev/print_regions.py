@@ -1,18 +1,30 @@
-"""Prints the app's countries and currencies, from the Unicode CLDR data in Babel.
+"""Prints the app's countries, currencies and time zones, from the Unicode CLDR data in Babel.
 
 Hermes has no Intl.DisplayNames, and the app's lists must match what the server accepts.
 """
 
 import json
 from typing import get_args
+from zoneinfo import available_timezones
 
 from babel import Locale
+from babel.dates import get_timezone_location
 from babel.numbers import get_currency_precision, get_territory_currencies
 
 from pacewell.organisations.schemas import COUNTRIES
 from pacewell.schemas import Language
 
 LOCALES = {language: Locale(language) for language in get_args(Language)}
+ZONE_AREAS = (
+    "Africa/",
+    "America/",
+    "Asia/",
+    "Atlantic/",
+    "Australia/",
+    "Europe/",
+    "Indian/",
+    "Pacific/",
+)
 
 
 def capitalize(name: str) -> str:
@@ -32,4 +44,16 @@ currencies = {
         {code for country in countries for code in get_territory_currencies(country)}
     )
 }
-print(json.dumps({"countries": countries, "currencies": currencies}, ensure_ascii=False))
+# Only the names that differ from the zone's identifier, which the app shows otherwise.
+cities = {
+    language: {
+        zone: city
+        for zone in sorted(available_timezones())
+        if zone.startswith(ZONE_AREAS)
+        and (city := get_timezone_location(zone, locale, return_city=True))
+        != zone.rpartition("/")[2].replace("_", " ")
+    }
+    for language, locale in LOCALES.items()
+}
+regions = {"countries": countries, "currencies": currencies, "cities": cities}
+print(json.dumps(regions, ensure_ascii=False))

@@ -17,3 +17,6 @@ export const getCountryName = (country, language) => regions.countries[country]?
 export const getCountryCurrency = country => regions.countries[country]?.currency;
 
 export const getCurrencyDecimals = currency => regions.currencies[currency]?.decimals ?? 2;
+
+export const getCityName = (timeZone, language) =>
+  regions.cities[language][timeZone] ?? timeZone.split('/').at(-1).replaceAll('_', ' ');

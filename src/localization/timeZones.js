@@ -1,22 +1,20 @@
 import moment from 'moment-timezone';
 
-import { getCountryName } from './regions';
+import { getCityName, getCountryName } from './regions';
 
 // A few zones span a dozen countries, which would swamp the picker.
 const MAX_NAMED_COUNTRY_COUNT = 5;
 
 /** "America/Mexico_City" becomes "Mexico City (UTC-06:00)". */
-export const describeTimeZone = timeZone => {
-  const city = timeZone.split('/').at(-1).replaceAll('_', ' ');
-  return `${city} (UTC${moment.tz(timeZone).format('Z')})`;
-};
+export const describeTimeZone = (timeZone, language) =>
+  `${getCityName(timeZone, language)} (UTC${moment.tz(timeZone).format('Z')})`;
 
 const buildOption = (timeZone, language) => {
   const countries = moment.tz.zone(timeZone).countries();
   const names = countries.map(country => getCountryName(country, language));
   return {
     value: timeZone,
-    label: describeTimeZone(timeZone),
+    label: describeTimeZone(timeZone, language),
     detail: names.length <= MAX_NAMED_COUNTRY_COUNT ? names.join(', ') : undefined,
   };
 };

@@ -49,7 +49,7 @@ export const OrganisationFormPage = ({ navigation }) => {
         hint={t('profile.organisation.timeZoneHint')}
         icon="clock-outline"
         options={timeZoneOptions}
-        fallbackText={describeTimeZone(timeZone)}
+        fallbackText={describeTimeZone(timeZone, i18n.language)}
       />
     </FormPage>
   );

@@ -69,7 +69,7 @@ const OrganisationCard = () => {
       />
       <DetailRow
         label={t('profile.organisation.timeZone')}
-        value={describeTimeZone(organisation.timeZone)}
+        value={describeTimeZone(organisation.timeZone, i18n.language)}
       />
       <DetailRow label={t('profile.organisation.role')} value={t(`common.roles.${role}`)} />
     </Card>
