@@ -47,6 +47,7 @@ export const ScopeFields = ({ chains, plan, isLocked }) => {
         name="chainId"
         label={t('chains.chain')}
         resource={chains}
+        selectsOnlyOption
         fallbackText={plan?.chainName}
         rules={{ required: t('plans.form.chainRequired') }}
         disabled={isLocked}

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '../../../test/fakeApi';
+import { addChain } from '../../../test/fakeApi/handlers/chains';
 import { addPlan } from '../../../test/fakeApi/handlers/plans';
 import { addEntry } from '../../../test/fakeApi/handlers/sales';
 import { createPlanWorkspace, openPlan } from '../../../test/planWorkspace';
@@ -18,11 +19,15 @@ const chooseMenuAction = async label => {
   await pressText(label);
 };
 
-const fillNewPlan = async (target = '2500') => {
-  const workspace = await createPlanWorkspace();
+const openNewPlan = async workspace => {
   await renderApp(workspace);
   await pressLabel('Plans');
   await pressText('New plan');
+};
+
+const fillNewPlan = async (target = '2500') => {
+  const workspace = await createPlanWorkspace();
+  await openNewPlan(workspace);
   await pressLabel(/^Chain:/);
   await pressText('North Line');
   await fillField('Product line', 'Zinc');
@@ -121,6 +126,31 @@ describe('actions', () => {
 });
 
 describe('form', () => {
+  test('the only chain is chosen already', async () => {
+    await openNewPlan(await createPlanWorkspace());
+
+    expect(await screen.findByLabelText('Chain: North Line')).toBeOnTheScreen();
+  });
+
+  test('the preselected chain is not an edit to discard', async () => {
+    await openNewPlan(await createPlanWorkspace());
+    await screen.findByLabelText('Chain: North Line');
+
+    await pressLabel('Close');
+
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
+  test('one of several chains is not chosen', async () => {
+    const workspace = await createPlanWorkspace();
+    addChain(workspace.db, { name: 'CityMed' });
+    await openNewPlan(workspace);
+
+    await pressText('Publish');
+
+    expect(await screen.findByText('Choose a chain.')).toBeOnTheScreen();
+  });
+
   test('a double tap on Publish creates one plan', async () => {
     const workspace = await fillNewPlan();
 

@@ -94,6 +94,7 @@ export const NewTaskPage = ({ navigation, route }) => {
             label={t('tasks.form.chain')}
             icon="domain"
             resource={chains}
+            selectsOnlyOption
             fallbackText={store?.chainName}
             rules={{ required: t('tasks.form.chainRequired') }}
             onChange={clearChainChoices}

@@ -73,6 +73,7 @@ export const AccessFields = ({ member }) => {
           icon="store-outline"
           hint={t(chains.data?.length === 0 ? 'team.noChainsHint' : 'team.chainHint')}
           resource={chains}
+          selectsOnlyOption
           fallbackText={member?.chainName}
           rules={{ required: t('errors.chain_required') }}
           onChange={value => value !== chainId && setValue('storeIds', [])}
