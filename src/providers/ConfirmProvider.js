@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useCallback, useState } from 'react';
 
-import { ConfirmContext } from '../hooks/useConfirm';
+import { ConfirmContext, IsConfirmingContext } from '../hooks/useConfirm';
 import { ConfirmDialog } from '../widgets/ConfirmDialog';
 
 /** Shows the questions of `useConfirm`, one at a time. */
@@ -25,7 +25,7 @@ export const ConfirmProvider = ({ children }) => {
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      <IsConfirmingContext value={Boolean(request)}>{children}</IsConfirmingContext>
       {request && <ConfirmDialog key={request.id} {...request.question} onAnswer={handleAnswer} />}
     </ConfirmContext>
   );
