@@ -12,6 +12,7 @@ import { ScrollContent } from './ScrollContent';
 /**
  * A full-screen form. `form` comes from `useForm`; `onSubmit` and `isSubmitting` from `useSubmit`.
  * A form whose write is queued passes its own `offlineMessage`.
+ * @param {{label: string, onPress: Function}} [props.secondaryAction]
  */
 export const FormPage = ({
   form,
@@ -32,7 +33,9 @@ export const FormPage = ({
         <Banner isFullWidth tone="error" icon="alert-circle" message={formError} />
       )}
       <ActionBar hasEqualWidths>
-        {secondaryAction}
+        {secondaryAction && (
+          <Button variant="outlined" style={styles.secondaryButton} {...secondaryAction} />
+        )}
         <Button
           label={submitLabel ?? t('common.save')}
           isLoading={isSubmitting}
@@ -54,4 +57,6 @@ export const FormPage = ({
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.lg, paddingTop: spacing.md },
+  // Its label is the longer one, and has to fit half of a narrow phone.
+  secondaryButton: { paddingHorizontal: spacing.xs },
 });

@@ -16,7 +16,6 @@ import { ROUTES } from '../../navigation/routes';
 import { getPeriod } from '../../utilities/dates';
 import { getNextPeriod } from '../../utilities/plans';
 import { Banner } from '../../widgets/Banner';
-import { Button } from '../../widgets/Button';
 import { FormPage } from '../common/FormPage';
 import { PeriodFields, ProductField, ScopeFields, TargetFields } from './PlanFields';
 import { usePlanStatusChanges } from './usePlanActions';
@@ -88,10 +87,6 @@ export const PlanFormPage = ({ navigation, route }) => {
     return plan ? saveChanges(body) : saveNewPlan(body, isDraft);
   });
 
-  const draftButton = !plan && (
-    <Button variant="outlined" label={t('plans.form.saveDraft')} onPress={() => submit(true)} />
-  );
-
   return (
     <FormPage
       form={form}
@@ -99,7 +94,7 @@ export const PlanFormPage = ({ navigation, route }) => {
       // The date fields are below the fold, and Publish is not.
       subtitle={startDate <= endDate && format.period(startDate, endDate)}
       submitLabel={t(plan ? 'common.save' : 'plans.publish.action')}
-      secondaryAction={draftButton}
+      secondaryAction={!plan && { label: t('plans.form.saveDraft'), onPress: () => submit(true) }}
       onSubmit={submit}
       isSubmitting={isSubmitting}
     >

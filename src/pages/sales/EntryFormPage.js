@@ -9,7 +9,6 @@ import { useStoreOptions } from '../../hooks/useOptions';
 import { useRememberedValue } from '../../hooks/useRememberedValue';
 import { useSubmit } from '../../hooks/useSubmit';
 import { clampDate, getPlanStatus } from '../../utilities/plans';
-import { Button } from '../../widgets/Button';
 import { FormPage } from '../common/FormPage';
 import { ResourceSelectField } from '../common/ResourceSelectField';
 import { withPlan } from '../plans/withPlan';
@@ -73,13 +72,7 @@ export const EntryFormPage = withPlan(({ plan, navigation, route }) => {
       offlineMessage={t('sales.form.offline')}
       onSubmit={submit}
       isSubmitting={isSubmitting}
-      secondaryAction={
-        <Button
-          variant="outlined"
-          label={t('sales.form.saveAndNext')}
-          onPress={() => submit(true)}
-        />
-      }
+      secondaryAction={{ label: t('sales.form.saveAndNext'), onPress: () => submit(true) }}
     >
       <ResourceSelectField
         name="storeId"
