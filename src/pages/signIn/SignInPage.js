@@ -13,6 +13,7 @@ import { Banner } from '../../widgets/Banner';
 import { Button } from '../../widgets/Button';
 import { TextField } from '../../widgets/form/TextField';
 import { Text } from '../../widgets/Text';
+import { PageFooter } from '../common/PageFooter';
 import { ScrollContent } from '../common/ScrollContent';
 import { Logo } from './Logo';
 
@@ -61,9 +62,17 @@ export const SignInPage = ({ navigation }) => {
               onSubmitEditing={() => submit()}
             />
           </FormProvider>
-          {Boolean(formError) && <Banner tone="error" icon="alert-circle" message={formError} />}
-          <Button label={t('signIn.sendCode')} isLoading={isSubmitting} onPress={() => submit()} />
         </ScrollContent>
+        <PageFooter>
+          <View style={styles.footer}>
+            {Boolean(formError) && <Banner tone="error" icon="alert-circle" message={formError} />}
+            <Button
+              label={t('signIn.sendCode')}
+              isLoading={isSubmitting}
+              onPress={() => submit()}
+            />
+          </View>
+        </PageFooter>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -74,4 +83,5 @@ const styles = StyleSheet.create({
   content: { gap: spacing.lg, justifyContent: 'center', paddingHorizontal: spacing.xl },
   brand: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xl },
   tagline: { textAlign: 'center' },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
 });
