@@ -16,9 +16,8 @@ import { Card } from '../../widgets/Card';
 import { OverflowMenu } from '../../widgets/OverflowMenu';
 import { SectionHeader } from '../../widgets/SectionHeader';
 import { Text } from '../../widgets/Text';
-import { Page } from '../common/Page';
+import { DetailPage } from '../common/DetailPage';
 import { PreviewCard } from '../common/PreviewCard';
-import { ResourceContent } from '../common/ScrollContent';
 import { ChainContactsCard } from '../team/ChainContactsCard';
 import { StoreRow } from './StoreRow';
 import { PlansCard } from '../plans/PlansCard';
@@ -92,48 +91,47 @@ export const ChainPage = ({ navigation, route }) => {
   );
 
   return (
-    <Page
-      title={chain?.name ?? t('chains.chain')}
+    <DetailPage
+      kindTitle={t('chains.chain')}
+      name={chain?.name}
       subtitle={chain && t('chains.storeCount', { count, amount: format.number(count) })}
       resource={resource}
       headerActions={menu}
       footer={footer}
     >
-      <ResourceContent resource={resource}>
-        {({ archived, contactNote }) => (
-          <>
-            {archived && (
-              <Banner
-                icon="archive-outline"
-                message={t('chains.archivedNotice')}
-                actionLabel={canEdit && t('chains.restore.short')}
-                onAction={toggleArchived}
-              />
-            )}
-            <PreviewCard
-              title={t('chains.stores')}
-              list={stores}
-              renderItem={store => <StoreRow store={store} />}
-              emptyMessage={t(canEdit ? 'chains.noStores.message' : 'chains.noStores.title')}
-              onSeeAll={() => navigation.navigate(ROUTES.STORES, { chain })}
+      {({ archived, contactNote }) => (
+        <>
+          {archived && (
+            <Banner
+              icon="archive-outline"
+              message={t('chains.archivedNotice')}
+              actionLabel={canEdit && t('chains.restore.short')}
+              onAction={toggleArchived}
             />
-            {permissions.canReadPlans && (
-              <PlansCard
-                scope={{ chainId }}
-                name={chain.name}
-                canCreate={permissions.canEditPlans && !archived}
-              />
-            )}
-            <ChainContactsCard chain={chain} />
-            {Boolean(contactNote) && (
-              <Card>
-                <SectionHeader title={t('chains.contactNote')} />
-                <Text selectable>{contactNote}</Text>
-              </Card>
-            )}
-          </>
-        )}
-      </ResourceContent>
-    </Page>
+          )}
+          <PreviewCard
+            title={t('chains.stores')}
+            list={stores}
+            renderItem={store => <StoreRow store={store} />}
+            emptyMessage={t(canEdit ? 'chains.noStores.message' : 'chains.noStores.title')}
+            onSeeAll={() => navigation.navigate(ROUTES.STORES, { chain })}
+          />
+          {permissions.canReadPlans && (
+            <PlansCard
+              scope={{ chainId }}
+              name={chain.name}
+              canCreate={permissions.canEditPlans && !archived}
+            />
+          )}
+          <ChainContactsCard chain={chain} />
+          {Boolean(contactNote) && (
+            <Card>
+              <SectionHeader title={t('chains.contactNote')} />
+              <Text selectable>{contactNote}</Text>
+            </Card>
+          )}
+        </>
+      )}
+    </DetailPage>
   );
 };

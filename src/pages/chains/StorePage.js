@@ -7,8 +7,7 @@ import { ROUTES } from '../../navigation/routes';
 import { Card } from '../../widgets/Card';
 import { DetailRow } from '../../widgets/DetailRow';
 import { IconButton } from '../../widgets/IconButton';
-import { Page } from '../common/Page';
-import { ResourceContent } from '../common/ScrollContent';
+import { DetailPage } from '../common/DetailPage';
 import { StoreTasksCard } from '../tasks/StoreTasksCard';
 import { StoreStatusChip } from './StoreRow';
 import { PlansCard } from '../plans/PlansCard';
@@ -32,33 +31,32 @@ export const StorePage = ({ navigation, route }) => {
   );
 
   return (
-    <Page
-      title={store?.name ?? t('chains.store.title')}
+    <DetailPage
+      kindTitle={t('chains.store.title')}
+      name={store?.name}
       subtitle={store?.chainName}
       resource={resource}
       headerActions={editButton}
     >
-      <ResourceContent resource={resource}>
-        {() => (
-          <>
-            <Card>
-              <DetailRow label={t('chains.store.status')}>
-                <StoreStatusChip status={store.status} />
-              </DetailRow>
-              {TEXT_FIELDS.filter(field => store[field]).map(field => (
-                <DetailRow key={field} label={t(`chains.store.${field}`)} value={store[field]} />
-              ))}
-            </Card>
-            <StoreTasksCard store={store} />
-            {permissions.canReadPlans && (
-              <>
-                <PlansCard scope={{ storeId }} name={store.name} />
-                <EntriesCard store={store} />
-              </>
-            )}
-          </>
-        )}
-      </ResourceContent>
-    </Page>
+      {() => (
+        <>
+          <Card>
+            <DetailRow label={t('chains.store.status')}>
+              <StoreStatusChip status={store.status} />
+            </DetailRow>
+            {TEXT_FIELDS.filter(field => store[field]).map(field => (
+              <DetailRow key={field} label={t(`chains.store.${field}`)} value={store[field]} />
+            ))}
+          </Card>
+          <StoreTasksCard store={store} />
+          {permissions.canReadPlans && (
+            <>
+              <PlansCard scope={{ storeId }} name={store.name} />
+              <EntriesCard store={store} />
+            </>
+          )}
+        </>
+      )}
+    </DetailPage>
   );
 };

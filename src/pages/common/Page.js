@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { isAccessError } from '../../api/sendRequest';
 import { colors, spacing } from '../../globalStyles';
 import { Header } from '../../widgets/Header';
 import { IconButton } from '../../widgets/IconButton';
@@ -17,6 +18,7 @@ import { StaleDataBanner } from './StaleDataBanner';
  * The frame of every page: safe areas, keyboard avoidance, header and offline banner.
  *
  * @param {import('../../hooks/useResource').Resource} [props.resource] Whose age the banner gives.
+ *   While access to it is denied, the page has no toolbar or footer.
  * @param {string} [props.offlineMessage] Replaces that banner's text.
  * @param {import('react').ReactNode} [props.headerActions] Such as an `OverflowMenu`.
  * @param {import('react').ReactNode} [props.toolbar] Search and filters, which do not scroll.
@@ -39,6 +41,8 @@ export const Page = ({
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
+  const isAccessible = !isAccessError(resource?.error);
+  const hasFooter = isAccessible && Boolean(footer);
 
   const backButton = !isTab && navigation.canGoBack() && (
     <IconButton
@@ -64,10 +68,10 @@ export const Page = ({
         {headerActions}
       </Header>
       <StaleDataBanner resource={resource} offlineMessage={offlineMessage} />
-      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      {isAccessible && toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       <View style={styles.content}>{children}</View>
-      {footer && <PageFooter>{footer}</PageFooter>}
-      <View style={[footer && styles.footerInset, { height: bottomInset }]} />
+      {hasFooter && <PageFooter>{footer}</PageFooter>}
+      <View style={[hasFooter && styles.footerInset, { height: bottomInset }]} />
     </KeyboardAvoidingView>
   );
 };

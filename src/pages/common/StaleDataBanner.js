@@ -11,8 +11,8 @@ export const StaleDataBanner = ({ resource, offlineMessage }) => {
   const format = useFormat();
   const isOnline = useSelector(selectIsOnline);
 
-  if (offlineMessage) {
-    return !isOnline && <Banner isFullWidth tone="warning" message={offlineMessage} />;
+  if (offlineMessage && !isOnline) {
+    return <Banner isFullWidth tone="warning" message={offlineMessage} />;
   }
   if (resource?.data === undefined) return null;
 

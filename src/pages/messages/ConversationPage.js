@@ -58,7 +58,7 @@ export const ConversationPage = ({ navigation, route: { params } }) => {
       subtitle={!isDenied && format.details(conversation?.storeName, conversation?.chainName)}
       resource={list}
       headerActions={taskButton}
-      footer={!isDenied && footer}
+      footer={footer}
     >
       {messages.length > 0 && !isDenied ? (
         <MessageList ref={listRef} list={list} messages={messages} />

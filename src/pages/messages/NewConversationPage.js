@@ -28,6 +28,7 @@ export const NewConversationPage = ({ navigation }) => {
     <Page
       isForm
       title={t('messages.new')}
+      resource={list}
       offlineMessage={t('messages.offlineNew')}
       toolbar={<SearchField placeholder={t('messages.searchPeople')} {...searchFieldProps} />}
     >

@@ -9,8 +9,7 @@ import { ActionBar } from '../../widgets/ActionBar';
 import { Banner } from '../../widgets/Banner';
 import { Button } from '../../widgets/Button';
 import { OverflowMenu } from '../../widgets/OverflowMenu';
-import { Page } from '../common/Page';
-import { ResourceContent } from '../common/ScrollContent';
+import { DetailPage } from '../common/DetailPage';
 import { PlanUploadsCard } from '../imports/PlanUploadsCard';
 import { UploadSalesButton } from '../imports/UploadSalesButton';
 import { AddEntryButton } from '../sales/AddEntryButton';
@@ -88,31 +87,30 @@ export const PlanPage = ({ route }) => {
   };
 
   return (
-    <Page
-      title={plan?.product ?? t('plans.plan')}
+    <DetailPage
+      kindTitle={t('plans.plan')}
+      name={plan?.product}
       subtitle={plan && describeScope(plan)}
       resource={resource}
       headerActions={menu}
       footer={footers[status]}
     >
-      <ResourceContent resource={resource}>
-        {() => (
-          <>
-            <StatusBanner plan={plan} status={status} />
-            <PlanSummary plan={plan} />
-            {status !== 'draft' && (
-              <>
-                <FailedEntriesCard planId={planId} />
-                <FlaggedStoresCard planId={planId} />
-                <SalesChartCard plan={plan} />
-                <StoreTotalsCard plan={plan} />
-                <EntriesCard planId={planId} hasFailedEntries={false} />
-              </>
-            )}
-            {plan.hasEntries && <PlanUploadsCard plan={plan} />}
-          </>
-        )}
-      </ResourceContent>
-    </Page>
+      {() => (
+        <>
+          <StatusBanner plan={plan} status={status} />
+          <PlanSummary plan={plan} />
+          {status !== 'draft' && (
+            <>
+              <FailedEntriesCard planId={planId} />
+              <FlaggedStoresCard planId={planId} />
+              <SalesChartCard plan={plan} />
+              <StoreTotalsCard plan={plan} />
+              <EntriesCard planId={planId} hasFailedEntries={false} />
+            </>
+          )}
+          {plan.hasEntries && <PlanUploadsCard plan={plan} />}
+        </>
+      )}
+    </DetailPage>
   );
 };

@@ -41,7 +41,8 @@ const SuccessorField = () => {
   );
 };
 
-const DeletionForm = ({ preview: { erasureDueAt, isLastManager, needsSuccessor } }) => {
+const DeletionForm = ({ preview }) => {
+  const { erasureDueAt, isLastManager, needsSuccessor } = preview.data;
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const confirm = useConfirm();
@@ -67,6 +68,7 @@ const DeletionForm = ({ preview: { erasureDueAt, isLastManager, needsSuccessor }
   return (
     <FormPage
       form={form}
+      resource={preview}
       title={t('profile.deletion.title')}
       hasConnectionStatus={false}
       submitLabel={t('profile.deletion.action')}
@@ -101,7 +103,7 @@ const DeletionForm = ({ preview: { erasureDueAt, isLastManager, needsSuccessor }
 export const DeletionPage = () => {
   const { t } = useTranslation();
   const preview = useResource(profileApi.endpoints.previewDeletion);
-  if (preview.data) return <DeletionForm preview={preview.data} />;
+  if (preview.data) return <DeletionForm preview={preview} />;
 
   return (
     <Page isForm title={t('profile.deletion.title')} hasConnectionStatus={false}>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { salesApi } from '../../api/salesApi';
+import { isAccessError } from '../../api/sendRequest';
 import { useFormat, useToday } from '../../hooks/useFormat';
 import { useResource } from '../../hooks/useResource';
 import { ROUTES } from '../../navigation/routes';
@@ -10,8 +11,7 @@ import { ActionBar } from '../../widgets/ActionBar';
 import { Card } from '../../widgets/Card';
 import { IconButton } from '../../widgets/IconButton';
 import { KeyFigures } from '../../widgets/KeyFigures';
-import { Page } from '../common/Page';
-import { ResourceContent } from '../common/ScrollContent';
+import { DetailPage } from '../common/DetailPage';
 import { withPlan } from '../plans/withPlan';
 import { AddEntryButton } from './AddEntryButton';
 import { EntriesCard } from './EntriesCard';
@@ -65,25 +65,25 @@ export const PlanStorePage = withPlan(({ plan, navigation, route }) => {
   );
 
   return (
-    <Page
-      title={store.name}
+    <DetailPage
+      kindTitle={t('chains.store.title')}
+      name={store.name}
       subtitle={format.details(plan.product, format.period(plan.startDate, plan.endDate))}
       resource={resource}
+      // Each card has its own load state, so that queued entries show when nothing is cached.
+      contentResource={isAccessError(resource.error) ? resource : { data: plan }}
       headerActions={storeButton}
       footer={footer}
     >
-      {/* Each card has its own load state, so that queued entries show when nothing is cached. */}
-      <ResourceContent resource={{ data: plan }}>
-        {() => (
-          <>
-            {dailyTotals.length > 0 && (
-              <StoreSummary plan={plan} store={store} dailyTotals={dailyTotals} />
-            )}
-            <SalesChartCard plan={plan} store={store} />
-            <EntriesCard planId={plan.id} store={store} />
-          </>
-        )}
-      </ResourceContent>
-    </Page>
+      {() => (
+        <>
+          {dailyTotals.length > 0 && (
+            <StoreSummary plan={plan} store={store} dailyTotals={dailyTotals} />
+          )}
+          <SalesChartCard plan={plan} store={store} />
+          <EntriesCard planId={plan.id} store={store} />
+        </>
+      )}
+    </DetailPage>
   );
 });
