@@ -29,8 +29,8 @@ export const createFormatter = ({ language, deviceLocale, today }) => {
     ...numberFormats,
     locale,
     personName: name => (name === FORMER_MEMBER_NAME ? t('common.formerMember') : name),
-    /** Joins the parts that are present: "North Line · Leeds". */
-    details: (...parts) => parts.filter(Boolean).join(' · '),
+    /** Joins the parts that are present: "North Line · Leeds". No line starts with the dot. */
+    details: (...parts) => parts.filter(Boolean).join('\u00a0· '),
     /** Translates an API or device error by its code, or else gives the server's sentence. */
     error: ({ code, message, params = {}, status }) => {
       const values = Object.fromEntries(

@@ -21,7 +21,7 @@ export const Button = ({
   const accent = isDestructive ? 'error' : 'primary';
   const labelColor = variant === 'filled' ? 'onPrimary' : accent;
   const variantStyle = {
-    filled: { backgroundColor: colors[accent] },
+    filled: { backgroundColor: colors[accent], borderColor: colors[accent], borderWidth: 1 },
     outlined: { backgroundColor: colors.surface, borderColor: colors[accent], borderWidth: 1 },
     text: styles.text,
   }[variant];

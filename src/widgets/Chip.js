@@ -5,24 +5,27 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A filter or a shortcut. `hasMenu` marks one that opens a picker. */
+/**
+ * A filter or a shortcut. `hasMenu` marks one that opens a picker, and `icon` follows the label.
+ * Screen readers get a checkbox unless `isButton`.
+ */
 export const Chip = ({
   label,
   isSelected = false,
   hasMenu = false,
-  isRemovable = false,
-  onPress,
+  isButton = hasMenu,
+  icon = hasMenu && 'chevron-down',
+  ...props
 }) => {
   const { color, backgroundColor } = tones[isSelected ? 'selected' : 'neutral'];
-  const selectionProps = hasMenu ? {} : { role: 'checkbox', 'aria-checked': isSelected };
+  const selectionProps = isButton ? {} : { role: 'checkbox', 'aria-checked': isSelected };
   return (
-    <Touchable onPress={onPress} style={styles.target} {...selectionProps}>
+    <Touchable style={styles.target} {...selectionProps} {...props}>
       <View style={[styles.chip, { backgroundColor }]}>
         <Text variant="captionMedium" numberOfLines={1} style={[styles.label, { color }]}>
           {label}
         </Text>
-        {hasMenu && <Icon name="chevron-down" size={16} color={color} />}
-        {isRemovable && <Icon name="close" size={16} color={color} />}
+        {Boolean(icon) && <Icon name={icon} size={16} color={color} />}
       </View>
     </Touchable>
   );
@@ -45,7 +48,12 @@ export const ChipBar = ({ children }) => (
 );
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: 260, minHeight: TOUCH_TARGET_SIZE },
+  target: {
+    justifyContent: 'center',
+    maxWidth: 288,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: spacing.xs,
+  },
   chip: {
     alignItems: 'center',
     borderRadius: radius.pill,
@@ -53,6 +61,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: 34,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
   },
   label: { flexShrink: 1 },
   group: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },

@@ -16,7 +16,7 @@ export const DateChip = ({ title, emptyLabel, initialDate, period, onChange }) =
     return (
       <Chip
         isSelected
-        isRemovable
+        icon="close"
         label={format.period(period.startDate, period.endDate)}
         onPress={() => onChange(undefined)}
       />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Button } from '../../widgets/Button';
 import { Card } from '../../widgets/Card';
 import { SectionHeader } from '../../widgets/SectionHeader';
@@ -20,6 +21,7 @@ const COLLAPSED_ROW_COUNT = 4;
 export const StripedListCard = ({ title, rows, totalCount, note }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const isInline = !useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   if (rows.length === 0) return null;
   const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
@@ -34,11 +36,14 @@ export const StripedListCard = ({ title, rows, totalCount, note }) => {
     <Card isFlush>
       <SectionHeader isInset title={title} />
       {visibleRows.map(({ key, label, text, detail }, index) => (
-        <View key={key} style={[styles.row, index % 2 === 0 && styles.stripe]}>
-          <Text variant="caption" color="secondaryText" style={styles.label}>
+        <View
+          key={key}
+          style={[styles.row, isInline && styles.inline, index % 2 === 0 && styles.stripe]}
+        >
+          <Text variant="caption" color="secondaryText" style={isInline && styles.label}>
             {label}
           </Text>
-          <View style={styles.text}>
+          <View style={isInline && styles.text}>
             <Text>{text}</Text>
             {Boolean(detail) && (
               <Text variant="caption" color="secondaryText">
@@ -57,13 +62,8 @@ export const StripedListCard = ({ title, rows, totalCount, note }) => {
 };
 
 const styles = StyleSheet.create({
-  row: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-  },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  inline: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   stripe: { backgroundColor: colors.tableStripe },
   label: { maxWidth: '35%', minWidth: 60 },
   text: { flex: 1 },

@@ -84,7 +84,7 @@ export const ConversationRow = memo(({ conversation }) => {
           </Text>
         </View>
         {Boolean(context) && (
-          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+          <Text variant="caption" color="secondaryText" numberOfLines={lineCount}>
             {context}
           </Text>
         )}
@@ -96,9 +96,10 @@ export const ConversationRow = memo(({ conversation }) => {
           >
             {preview.replace(/\s+/g, ' ')}
           </Text>
-          <WriteStatusChip status={write?.status} />
+          {!isLargeText && <WriteStatusChip status={write?.status} />}
           <CountBadge count={unreadCount} />
         </View>
+        {isLargeText && <WriteStatusChip status={write?.status} />}
       </View>
     </Touchable>
   );

@@ -10,9 +10,9 @@ export const usePlanText = () => {
   const format = useFormat();
   const today = useToday();
 
-  // No-break spaces make a wrapping line keep the period whole.
+  // With no-break spaces, a line wraps only after the period's dash.
   const describePeriod = plan =>
-    format.period(plan.startDate, plan.endDate).replaceAll(' ', '\u00a0');
+    format.period(plan.startDate, plan.endDate).replaceAll(' ', '\u00a0').replace('–\u00a0', '– ');
 
   return {
     describePeriod,

@@ -52,7 +52,7 @@ const useColumns = (plan, rows) => {
     {
       key: 'sharePercent',
       label: t('sales.stores.share'),
-      width: 60,
+      width: 58,
       getCell: ({ sharePercent }) => ({
         text: sharePercent === null ? null : format.percent(sharePercent),
       }),
@@ -60,7 +60,7 @@ const useColumns = (plan, rows) => {
     {
       key: 'lastEntryDate',
       label: t('sales.stores.lastEntry'),
-      width: 80,
+      width: 84,
       getCell: row => ({
         text: formatLastEntry(row),
         warning: row.hasNoRecentFigures ? t('sales.stores.flagged') : undefined,

@@ -61,7 +61,6 @@ export const StatisticsPage = ({ navigation }) => {
   const filter = useStatisticsFilter();
   const [tableName, setTableName] = useState(TABLE_NAMES[0]);
   const [sort, setSort] = useState(DEFAULT_SORT);
-  const columns = useStatisticsColumns(t(`statistics.${tableName}`));
 
   const { getStatistics } = statisticsApi.endpoints;
   const query = { ...filter.period, chainId: filter.chain?.value };
@@ -76,6 +75,7 @@ export const StatisticsPage = ({ navigation }) => {
     () => sortStatisticsRows(view?.rows[tableName] ?? [], sort),
     [view, tableName, sort]
   );
+  const columns = useStatisticsColumns(t(`statistics.${tableName}`), tableRows);
   const hasRows = tableRows.length > 0;
 
   const [exportReport, isExporting] = useExportReport({

@@ -35,7 +35,7 @@ export const TaskRow = memo(({ listItem, hasStore = true }) => {
       <Avatar icon={TASK_TYPE_ICONS[task.type]} size={36} />
       <View style={styles.text}>
         <Text variant="bodyStrong">{task.title}</Text>
-        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+        <Text variant="caption" color="secondaryText">
           {format.details(
             hasStore ? task.storeName : t(`tasks.types.${task.type}`),
             hasStore && !chainId && task.chainName,
@@ -43,11 +43,13 @@ export const TaskRow = memo(({ listItem, hasStore = true }) => {
           )}
         </Text>
         <View style={styles.footer}>
-          <TaskStatusChip status={task.status} />
-          <WriteStatusChip status={task.writeStatus} />
-          {task.needsReassignment && (
-            <StatusChip label={t('tasks.needsAssignee')} icon="account-alert" tone="warning" />
-          )}
+          <View style={styles.chips}>
+            <TaskStatusChip status={task.status} />
+            <WriteStatusChip status={task.writeStatus} />
+            {task.needsReassignment && (
+              <StatusChip label={t('tasks.needsAssignee')} icon="account-alert" tone="warning" />
+            )}
+          </View>
           <Text
             variant={isOverdue ? 'captionStrong' : 'caption'}
             color={isOverdue ? 'error' : 'secondaryText'}
@@ -69,7 +71,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: 6,
+    justifyContent: 'space-between',
     marginTop: 6,
   },
-  dueDate: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  chips: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', gap: 6 },
+  dueDate: { flexShrink: 1 },
 });

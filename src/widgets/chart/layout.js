@@ -1,13 +1,13 @@
 import { scaleLinear } from 'd3-scale';
 
-export const CHART_HEIGHT = 176;
+export const CHART_HEIGHT = 182;
 export const AXIS_FONT_SIZE = 11;
 /** The width to reserve for each character of an axis label. */
 export const CHARACTER_WIDTH = 6.6;
 export const AXIS_LABEL_GAP = 8;
 export const LINE_LABEL_GAP = 5;
 
-const MARGINS = { top: 16, right: 6, bottom: 24 };
+const MARGINS = { top: 22, right: 6, bottom: 24 };
 const VALUE_TICK_COUNT = 3;
 
 export const estimateLabelWidth = label => label.length * CHARACTER_WIDTH;

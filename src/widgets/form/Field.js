@@ -38,7 +38,7 @@ export const getBoxStyle = ({ isFocused, hasError, disabled }) => [
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  error: { flexDirection: 'row', gap: spacing.xs },
+  error: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
   errorText: { flex: 1 },
   box: {
     alignItems: 'center',

@@ -25,24 +25,22 @@ export const MAX_WIDTH_SCALE = 1.3;
 
 /**
  * Returns the style of each column's cells. Where the columns do not fit side by side, the first
- * takes a line of its own and the second takes the free width under it. Text too large for any
- * columns makes `isList` true: each figure then has a line of its own, beside its label.
+ * takes a line of its own and the second takes the free width under it. Where the figures do
+ * not fit even that line, `isList` is true: each then has a line of its own, beside its label.
  * @param {Column[]} columns
  */
 export const useTableLayout = columns => {
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const requiredWidth = columns.reduce(
-    (sum, { width }) => sum + (width ?? MIN_FIRST_COLUMN_WIDTH),
-    0
-  );
-  const isStacked = requiredWidth * fontScale > windowWidth - HORIZONTAL_INSET;
+  const rowWidth = (windowWidth - HORIZONTAL_INSET) / fontScale;
+  const figureWidth = columns.slice(1).reduce((sum, { width }) => sum + width, 0);
+  const isStacked = MIN_FIRST_COLUMN_WIDTH + figureWidth > rowWidth;
 
   const cellStyles = columns.map(({ width }, index) => {
     if (index === 0) return isStacked ? styles.fullWidth : styles.flexible;
     if (index === 1 && isStacked) return styles.lineStart;
     return [styles.fixed, { width: width * fontScale }];
   });
-  return { cellStyles, isList: fontScale > MAX_WIDTH_SCALE };
+  return { cellStyles, isList: fontScale > MAX_WIDTH_SCALE || figureWidth > rowWidth };
 };
 
 const styles = StyleSheet.create({
