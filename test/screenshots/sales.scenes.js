@@ -52,7 +52,7 @@ const openEntries = async context => {
 
 const openPlanStore = async context => {
   await openStoreTable(context);
-  await pressButton(context.page, /^Market Square/);
+  await pressButton(context.page, /^Store 12/);
 };
 
 const includeVoidedEntries = ({ page, t }) =>
@@ -149,7 +149,10 @@ definePageScenes('entry', {
   requests: /entries\/./,
   open: async context => {
     await openEntries(context);
-    await pressButton(context.page, /^Harbour Road/);
+    await context.page
+      .getByRole('button', { name: /Priya Nair/ })
+      .first()
+      .click();
   },
 });
 

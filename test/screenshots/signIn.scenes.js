@@ -1,6 +1,6 @@
 import { generateEmail, getSignInCode } from '../e2e/support/api';
 import { fillField, getText, openTab, pressButton } from '../e2e/support/app';
-import { STATE_HANDLERS } from './support/responses';
+import { replyWithError, STATE_HANDLERS } from './support/responses';
 import { defineScene } from './support/scenes';
 
 defineScene('sign-in', [], async ({ page, request, t, capture }) => {
@@ -37,9 +37,7 @@ defineScene('sign-in--offline', [], async ({ page, t, capture }) => {
 });
 
 defineScene('session-expired', ['rep'], async ({ page, t, capture }) => {
-  await page.route(/api\/statistics/, route =>
-    route.fulfill({ status: 401, json: { code: 'unauthenticated', message: '', params: {} } })
-  );
+  await page.route(/api\/statistics/, replyWithError(401, 'unauthenticated'));
   await openTab(page, t('common.tabs.more'));
   await pressButton(page, t('statistics.title'));
   await getText(page, t('signIn.sessionExpired')).waitFor();

@@ -65,7 +65,7 @@ definePageScenes('store-tasks', {
   open: async context => {
     await openChain(context);
     await openCardList(context, context.t('chains.stores'));
-    await pressButton(context.page, /^Store 12/);
+    await pressButton(context.page, /^Harbour Road/);
     await openCardList(context, context.t('common.tabs.tasks'));
   },
   filter: ({ page, t }) => pressChip(page, t('tasks.statuses.done')),

@@ -6,11 +6,15 @@ const NAME_FIELD = /^(name|product|title|(chain|store|assignee|sender|enteredBy)
 const AMOUNT_FIELD =
   /^(target|actual|value|dailyTarget|varianceFromExpected|periodValue|(requiredDaily|averageDaily|forecast)Value)$/;
 const AMOUNT_FACTOR = 5_000_000;
+// A scene's own extreme amounts stay within the API's limit.
+const MAX_ENLARGED_AMOUNT = 1e9;
 
 const enlargeValue = (key, value) => {
-  if (typeof value === 'number' && AMOUNT_FIELD.test(key)) return value * AMOUNT_FACTOR;
+  if (AMOUNT_FIELD.test(key) && typeof value === 'number' && value < MAX_ENLARGED_AMOUNT) {
+    return value * AMOUNT_FACTOR;
+  }
   if (typeof value === 'string' && NAME_FIELD.test(key)) {
-    return `${value}${NAME_SUFFIX}`.slice(0, Math.max(value.length, LONG_NAME_LENGTH));
+    return `${value}${NAME_SUFFIX}`.slice(0, Math.max(value.length, LONG_NAME_LENGTH)).trimEnd();
   }
   return key === 'language' ? 'es' : value;
 };
@@ -27,7 +31,7 @@ export const enlargeResponses = page =>
     await route.fulfill({ response, body: text && JSON.stringify(JSON.parse(text, enlargeValue)) });
   });
 
-const replyWithError = (status, code) => route =>
+export const replyWithError = (status, code) => route =>
   route.fulfill({ status, json: { code, message: code, params: {} } });
 
 /** How the API behaves in each state that a page with data has. */
