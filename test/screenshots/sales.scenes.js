@@ -149,10 +149,7 @@ definePageScenes('entry', {
   requests: /entries\/./,
   open: async context => {
     await openEntries(context);
-    await context.page
-      .getByRole('button', { name: /Priya Nair/ })
-      .first()
-      .click();
+    await context.page.getByRole('button', { name: /·/ }).first().click();
   },
 });
 
