@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 const getListItems = ({ pages }) => pages[0].items;
 
@@ -13,11 +13,16 @@ const RECORD_SOURCES = {
 
 const getEndpointName = cacheKey => cacheKey.slice(0, cacheKey.indexOf('('));
 
+// Memoised per response: a new object would re-render the page whenever any response is cached.
+const findListedCopy = weakMapMemoize(({ data, fetchedAt }, getRecords, id) => {
+  const record = getRecords(data)?.find(item => (item.id ?? item.uid) === id);
+  return record && { data: record, fetchedAt };
+});
+
 const findListedCopies = (responses, sources, id) =>
-  Object.entries(responses).flatMap(([cacheKey, { data, fetchedAt }]) => {
-    const records = sources[getEndpointName(cacheKey)]?.(data);
-    const record = records?.find(item => (item.id ?? item.uid) === id);
-    return record ? [{ data: record, fetchedAt }] : [];
+  Object.entries(responses).map(([cacheKey, response]) => {
+    const getRecords = sources[getEndpointName(cacheKey)];
+    return getRecords && findListedCopy(response, getRecords, id);
   });
 
 const selectNewestCopy = createSelector(
