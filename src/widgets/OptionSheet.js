@@ -98,6 +98,7 @@ export const OptionSheet = ({
         keyExtractor={option => String(option.value)}
         renderItem={renderOption}
         initialNumToRender={14}
+        windowSize={7}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

@@ -50,6 +50,17 @@ defineScene('statistics-scrolled', ['manager'], async context => {
   await context.capture();
 });
 
+defineScene('statistics-all-chains', ['manager'], async context => {
+  await context.page.route(/api\/statistics/, async route => {
+    const statistics = await (await route.fetch()).json();
+    const chains = [...statistics.chains, ...statistics.chains];
+    await route.fulfill({ json: { ...statistics, chains } });
+  });
+  await openStatistics(context);
+  await pressButton(context.page, context.t('common.seeAll'));
+  await context.capture();
+});
+
 defineScene('statistics-empty', [], async context => {
   await openApp(context.page, (await createManager(context.request)).email);
   await openStatistics(context);

@@ -167,4 +167,6 @@ defineScene('store-upload', [], async ({ page, request, t, capture }) => {
   await chooseFile(page, t('imports.choose'), STORE_LIST);
   await getText(page, t('imports.stores.new')).waitFor();
   await capture('preview', { isWhole: true });
+  await pressButton(page, t('common.seeAll'));
+  await capture('all-new-stores');
 });

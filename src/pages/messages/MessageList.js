@@ -43,6 +43,7 @@ export const MessageList = ({ ref, list, messages }) => {
       onEndReached={() => !list.error && list.fetchNextPage()}
       maintainVisibleContentPosition={VISIBLE_POSITION}
       initialNumToRender={15}
+      windowSize={7}
       // Android cannot select text in a clipped list.
       removeClippedSubviews={false}
       tabIndex={0}

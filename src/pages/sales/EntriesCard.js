@@ -9,6 +9,8 @@ import { EntryRow } from './EntryRow';
 import { useEntries } from './useEntries';
 import { filterByWriteStatus, useQueuedEntries } from './useQueuedEntries';
 
+const MAX_FAILED_ROW_COUNT = 10;
+
 export const getTitleField = ({ planId, store }) => {
   if (!planId) return 'product';
   return store ? 'date' : 'store';
@@ -32,16 +34,22 @@ export const EntriesCard = ({ planId, store, hasFailedEntries = true }) => {
   );
 };
 
-/** Every entry of the plan that the server refused, with its reason, Retry and Discard. */
+/** The plan's refused entries, with their reason, Retry and Discard. Sync status lists them all. */
 export const FailedEntriesCard = ({ planId }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const entries = filterByWriteStatus(useQueuedEntries({ planId }), 'failed');
 
   return (
     entries.length > 0 && (
       <Card isFlush>
-        <SectionHeader isInset title={t('sales.entries.failedTitle')} />
-        {entries.map(entry => (
+        <SectionHeader
+          isInset
+          title={t('sales.entries.failedTitle')}
+          actionLabel={entries.length > MAX_FAILED_ROW_COUNT && t('common.seeAll')}
+          onAction={() => navigation.navigate(ROUTES.WRITE_QUEUE)}
+        />
+        {entries.slice(0, MAX_FAILED_ROW_COUNT).map(entry => (
           <EntryRow key={entry.id} entry={entry} />
         ))}
       </Card>

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import { Card } from '../../widgets/Card';
+import { CardRows } from '../../widgets/CardRows';
 import { Icon } from '../../widgets/Icon';
 import { ListRow } from '../../widgets/ListRow';
 import { SectionHeader } from '../../widgets/SectionHeader';
 import { LoadState } from '../common/LoadState';
 
+const MAX_ROW_COUNT = 8;
 const ACTION_ICONS = {
   entered: 'plus-circle-outline',
   corrected: 'pencil-outline',
@@ -20,7 +22,7 @@ const buildEvents = ({ history, value, authorName, createdAt }) =>
   [...history, { action: 'entered', previousValue: 0, authorName, createdAt }].map(
     (event, index) => ({
       ...event,
-      number: history.length - index,
+      key: history.length - index,
       value: history[index - 1]?.previousValue ?? value,
     })
   );
@@ -31,9 +33,8 @@ export const EntryHistory = ({ resource }) => {
   const format = useFormat();
   const entry = resource.data;
 
-  const renderEvent = ({ number, action, previousValue, value, authorName, createdAt }, index) => (
+  const renderEvent = ({ action, previousValue, value, authorName, createdAt }, index) => (
     <ListRow
-      key={number}
       hasDivider={index > 0}
       leading={<Icon name={ACTION_ICONS[action]} />}
       title={t(`sales.history.${action}`, {
@@ -47,7 +48,16 @@ export const EntryHistory = ({ resource }) => {
   return (
     <Card isFlush>
       <SectionHeader isInset title={t('sales.history.title')} />
-      {entry ? buildEvents(entry).map(renderEvent) : <LoadState isCompact resource={resource} />}
+      {entry ? (
+        <CardRows
+          title={t('sales.history.title')}
+          items={buildEvents(entry)}
+          maxRowCount={MAX_ROW_COUNT}
+          renderItem={renderEvent}
+        />
+      ) : (
+        <LoadState isCompact resource={resource} />
+      )}
     </Card>
   );
 };

@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
-import { Button } from '../../widgets/Button';
 import { Card } from '../../widgets/Card';
+import { CardRows } from '../../widgets/CardRows';
 import { ProgressStatusChip } from '../../widgets/ProgressStatusChip';
 import { SectionHeader } from '../../widgets/SectionHeader';
 import { Text } from '../../widgets/Text';
@@ -13,7 +12,7 @@ import { Touchable } from '../../widgets/Touchable';
 import { PlanBar } from '../plans/PlanBar';
 import { usePlanText } from '../plans/usePlanText';
 
-const COLLAPSED_ROW_COUNT = 6;
+const MAX_ROW_COUNT = 6;
 
 const ChainBar = ({ row, hasDivider, onPress }) => {
   const format = useFormat();
@@ -44,23 +43,20 @@ const ChainBar = ({ row, hasDivider, onPress }) => {
 /** @param {import('./statisticsRows').StatisticsRow[]} props.rows */
 export const ChainFulfilmentCard = ({ rows, onOpen }) => {
   const { t } = useTranslation();
-  const format = useFormat();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const toggleLabel = isExpanded
-    ? t('statistics.showFewer')
-    : t('statistics.showAll', { amount: format.number(rows.length) });
+  const title = t('statistics.byChain');
 
   return (
     <Card isFlush>
-      <SectionHeader isInset title={t('statistics.byChain')} />
-      {(isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT)).map((row, index) => (
-        <ChainBar key={row.key} row={row} hasDivider={index > 0} onPress={() => onOpen(row)} />
-      ))}
-      {rows.length > COLLAPSED_ROW_COUNT && (
-        <View style={styles.divider}>
-          <Button variant="text" label={toggleLabel} onPress={() => setIsExpanded(!isExpanded)} />
-        </View>
-      )}
+      <SectionHeader isInset title={title} />
+      <CardRows
+        title={title}
+        items={rows}
+        maxRowCount={MAX_ROW_COUNT}
+        renderItem={(row, index, onPress) => (
+          <ChainBar row={row} hasDivider={index > 0} onPress={onPress} />
+        )}
+        onOpenItem={onOpen}
+      />
     </Card>
   );
 };

@@ -6,12 +6,15 @@ import { useFormat } from '../../hooks/useFormat';
 import { useMembership } from '../../hooks/useMembership';
 import { Avatar } from '../../widgets/Avatar';
 import { Card } from '../../widgets/Card';
+import { CardRows } from '../../widgets/CardRows';
 import { SectionHeader } from '../../widgets/SectionHeader';
 import { Text } from '../../widgets/Text';
 import { findLatestSubmission } from '../../utilities/taskEvents';
 import { EventContent } from './EventContent';
 import { TASK_STATUS_APPEARANCES } from './taskAppearance';
 import { buildTaskHistory, describeEvent } from './taskHistory';
+
+const MAX_ROW_COUNT = 8;
 
 /** Who did what and when, newest first. The latest proof has a card of its own. */
 export const TaskHistoryCard = ({ task }) => {
@@ -21,7 +24,7 @@ export const TaskHistoryCard = ({ task }) => {
   const latestSubmissionId = findLatestSubmission(task)?.id;
 
   const renderEvent = event => (
-    <View key={event.id} style={styles.event}>
+    <View style={styles.event}>
       <Avatar size={32} {...TASK_STATUS_APPEARANCES[event.status]} />
       <View style={styles.text}>
         <View>
@@ -36,15 +39,25 @@ export const TaskHistoryCard = ({ task }) => {
   );
 
   return (
-    <Card style={styles.card}>
-      <SectionHeader title={t('tasks.history')} />
-      {buildTaskHistory(task).reverse().map(renderEvent)}
+    <Card isFlush>
+      <SectionHeader isInset title={t('tasks.history')} />
+      <CardRows
+        title={t('tasks.history')}
+        items={buildTaskHistory(task).reverse()}
+        maxRowCount={MAX_ROW_COUNT}
+        renderItem={renderEvent}
+      />
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  event: { flexDirection: 'row', gap: spacing.md },
+  event: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingBottom: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+  },
   text: { flex: 1, gap: spacing.xs },
 });
