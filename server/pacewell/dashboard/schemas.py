@@ -12,6 +12,7 @@ class DashboardOut(ApiModel):
     plans: list[PlanOut] = Field(description="At most 50 active plans, furthest behind first")
     active_plan_count: int
     on_track_plan_count: int
+    not_started_plan_count: int
     open_task_count: int
     overdue_task_count: int
     unread_message_count: int

@@ -26,6 +26,7 @@ def read_dashboard(session: Session, caller: Caller) -> DashboardOut:
         plans=[build_plan_out(row, today) for row in rows],
         active_plan_count=rows[0].active_plan_count if rows else 0,
         on_track_plan_count=rows[0].on_track_plan_count if rows else 0,
+        not_started_plan_count=rows[0].not_started_plan_count if rows else 0,
         open_task_count=task_counts.open_count,
         overdue_task_count=task_counts.overdue_count,
         unread_message_count=count_unread_messages(session, caller),
@@ -45,11 +46,13 @@ def _select_ranked_plans(caller: Caller, today: date) -> Select[*tuple[Any, ...]
     scaled_variance = Plan.actual * total_days - Plan.target * elapsed_days
     is_running = and_(Plan.actual < Plan.target, Plan.start_date <= today, Plan.end_date >= today)
     is_on_track = or_(Plan.actual >= Plan.target, and_(is_running, scaled_variance >= 0))
+    is_not_started = and_(Plan.actual < Plan.target, Plan.start_date > today)
     return (
         select_plan_rows(caller, today)
         .add_columns(
             func.count().over().label("active_plan_count"),
             func.count().filter(is_on_track).over().label("on_track_plan_count"),
+            func.count().filter(is_not_started).over().label("not_started_plan_count"),
         )
         .where(build_status_expression(today) == PlanStatus.ACTIVE)
         .order_by(~is_running, scaled_variance / (Plan.target * total_days), Plan.product, Plan.id)

@@ -46,6 +46,13 @@ def test_plan_that_has_not_started_is_not_counted_as_on_track(session, manager, 
     assert manager.get("/dashboard").json()["onTrackPlanCount"] == 0
 
 
+def test_plans_that_have_not_started_have_a_count_of_their_own(session, manager, chain):
+    create_plan(session, chain)
+    create_plan(session, chain, start_date=date(2027, 3, 25))
+
+    assert manager.get("/dashboard").json()["notStartedPlanCount"] == 1
+
+
 def test_coordinator_sees_only_their_chain(
     session, manager, coordinator, organisation, chain, store
 ):

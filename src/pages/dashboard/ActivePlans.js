@@ -14,16 +14,21 @@ import { PlanCard } from '../plans/PlanCard';
 const INITIAL_CARD_COUNT = 5;
 
 const PlansHeading = ({ dashboard }) => {
+  // A response cached by an earlier release has no `notStartedPlanCount`.
+  const { activePlanCount, onTrackPlanCount, notStartedPlanCount = 0 } = dashboard;
+  const startedPlanCount = activePlanCount - notStartedPlanCount;
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <SectionHeader title={t('dashboard.activePlans')}>
-      <Text variant="caption" color="secondaryText">
-        {t('dashboard.onTrackCount', {
-          amount: format.number(dashboard.onTrackPlanCount),
-          total: format.number(dashboard.activePlanCount),
-        })}
-      </Text>
+      {startedPlanCount > 0 && (
+        <Text variant="caption" color="secondaryText">
+          {t('dashboard.onTrackCount', {
+            amount: format.number(onTrackPlanCount),
+            total: format.number(startedPlanCount),
+          })}
+        </Text>
+      )}
     </SectionHeader>
   );
 };
@@ -48,6 +53,7 @@ export const ActivePlans = ({ resource, header }) => {
       list={resource}
       items={plans}
       layout="cards"
+      skeleton="dashboard"
       renderItem={plan => <PlanCard plan={plan} hasPeriod={false} />}
       initialNumToRender={INITIAL_CARD_COUNT}
       header={

@@ -109,7 +109,10 @@ export const planHandlers = {
       hasChains: db.chains.length > 0,
       plans,
       activePlanCount: plans.length,
-      onTrackPlanCount: plans.filter(({ isOnTrack }) => isOnTrack).length,
+      onTrackPlanCount: plans.filter(({ progressStatus }) =>
+        ['on_track', 'target_reached'].includes(progressStatus)
+      ).length,
+      notStartedPlanCount: plans.filter(plan => plan.progressStatus === 'not_started').length,
       openTaskCount: openCount,
       overdueTaskCount: overdueCount,
       unreadMessageCount: countUnreadMessages({ db, user }),
