@@ -11,7 +11,6 @@ const MAX_BAR_WIDTH = 44;
 const BAR_WIDTH_RATIO = 0.72;
 // A reported 0 shows as a sliver, unlike a day without figures.
 const MIN_BAR_HEIGHT = 2;
-const LINE_SAMPLE_WIDTH = 18;
 
 /** A bar that passes the top of the axis is drawn broken, under its value. */
 const Bar = ({ bucket, layout: { x, y, width: chartWidth }, fill }) => {
@@ -53,28 +52,28 @@ const Bar = ({ bucket, layout: { x, y, width: chartWidth }, fill }) => {
   );
 };
 
-/** The label stands on the line's right end. Bars there lift it, and it gains a sample of the line. */
-const TargetLine = ({ value, label, buckets, layout: { x, y } }) => {
+/** The label stands on the line's right end, if there is one. */
+const TargetLine = ({ value, label, layout: { x, y } }) => {
   const [left, right] = x.range();
-  const labelLeft = right - estimateLabelWidth(label) - LINE_SAMPLE_WIDTH;
-  const valuesUnderLabel = buckets
-    .filter(({ endOffset }) => x(endOffset) > labelLeft)
-    .map(bucket => bucket.value ?? 0);
-  const baseline = y(Math.max(value, ...valuesUnderLabel)) - LINE_LABEL_GAP;
-  const isLifted = valuesUnderLabel.some(barValue => barValue > value);
-  const labelRight = isLifted ? right - LINE_SAMPLE_WIDTH - LINE_LABEL_GAP : right;
-  const renderLine = (x1, lineY) => (
-    <Line x1={x1} x2={right} y1={lineY} y2={lineY} {...LINE_STYLES.target} />
-  );
-
   return (
     <>
-      {renderLine(left, y(value))}
-      {isLifted && renderLine(right - LINE_SAMPLE_WIDTH, baseline - 4)}
-      <LineLabel x={labelRight} y={baseline}>
-        {label}
-      </LineLabel>
+      <Line x1={left} x2={right} y1={y(value)} y2={y(value)} {...LINE_STYLES.target} />
+      {Boolean(label) && (
+        <LineLabel x={right} y={y(value) - LINE_LABEL_GAP}>
+          {label}
+        </LineLabel>
+      )}
     </>
+  );
+};
+
+/** Whether the target line has room for `label`, inside the plot and clear of every bar. */
+export const canLabelTargetLine = ({ value, label, buckets, layout: { x } }) => {
+  const [left, right] = x.range();
+  const labelLeft = right - estimateLabelWidth(label);
+  return (
+    labelLeft >= left &&
+    buckets.every(bucket => x(bucket.endOffset) <= labelLeft || (bucket.value ?? 0) <= value)
   );
 };
 
@@ -84,9 +83,7 @@ export const BarPlot = memo(({ series, layout, barTarget, targetLabel }) => (
     {series.buckets.map(bucket => (
       <Bar key={bucket.startDate} bucket={bucket} layout={layout} fill={colors.chartSeries} />
     ))}
-    {barTarget > 0 && (
-      <TargetLine value={barTarget} label={targetLabel} buckets={series.buckets} layout={layout} />
-    )}
+    {barTarget > 0 && <TargetLine value={barTarget} label={targetLabel} layout={layout} />}
   </>
 ));
 

@@ -40,10 +40,12 @@ export const LineLabel = props => (
 );
 
 const buildDateTicks = ({ unit, buckets }, { x }, format) => {
-  const formatLabel = ({ startDate }) =>
+  // The axis ends on the period's last day, not on the first day of its last week.
+  const getDate = bucket => (bucket === buckets.at(-1) ? bucket.endDate : bucket.startDate);
+  const formatLabel = bucket =>
     unit === 'month'
-      ? format.date(startDate, 'shortMonth', true)
-      : format.date(startDate, 'short', false);
+      ? format.date(getDate(bucket), 'shortMonth', true)
+      : format.date(getDate(bucket), 'short', false);
   const [left, right] = x.range();
   const labelWidth = (formatLabel(buckets.at(-1)).length + 2) * CHARACTER_WIDTH;
   const minStep = labelWidth / ((right - left) / buckets.length);

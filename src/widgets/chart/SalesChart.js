@@ -6,11 +6,12 @@ import { spacing, TOUCH_TARGET_SIZE } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { BarPlot, BarSelection } from './BarPlot';
+import { BarPlot, BarSelection, canLabelTargetLine } from './BarPlot';
 import { ChartSurface } from './ChartSurface';
 import { buildLayout, CHART_HEIGHT } from './layout';
 import { RunningTotalPlot, RunningTotalSelection } from './RunningTotalPlot';
 import { findBucketIndex, getBarAxisMax, getBarTarget } from './series';
+import { TargetLegend } from './TargetLegend';
 import { useChartText } from './useChartText';
 
 const Readout = ({ label, value, onOpen }) => {
@@ -72,6 +73,12 @@ export const SalesChart = ({ series, isRunningTotal, measure, target, forecast, 
       endDate: bucket.endDate,
     });
 
+  const targetLabel = !isRunningTotal && barTarget > 0 && text.describeBarTarget(barTarget);
+  const hasLegend =
+    Boolean(targetLabel) &&
+    width > 0 &&
+    !canLabelTargetLine({ value: barTarget, label: targetLabel, buckets, layout });
+
   const plot = isRunningTotal ? (
     <>
       <RunningTotalPlot series={series} layout={layout} target={target} forecast={forecast} />
@@ -85,7 +92,7 @@ export const SalesChart = ({ series, isRunningTotal, measure, target, forecast, 
         series={series}
         layout={layout}
         barTarget={barTarget}
-        targetLabel={target && text.describeBarTarget(barTarget)}
+        targetLabel={!hasLegend && targetLabel}
       />
       <BarSelection bucket={bucket} layout={layout} />
     </>
@@ -113,6 +120,7 @@ export const SalesChart = ({ series, isRunningTotal, measure, target, forecast, 
           </ChartSurface>
         )}
       </View>
+      {hasLegend && <TargetLegend label={targetLabel} />}
     </View>
   );
 };
