@@ -5,22 +5,18 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/**
- * A filter or a shortcut. `hasMenu` marks one that opens a picker, and `icon` follows the label.
- * Screen readers get a checkbox unless `isButton`.
- */
+/** A filter or a shortcut. `hasMenu` marks one that opens a picker. `icon` follows the label. */
 export const Chip = ({
   label,
   isSelected = false,
   hasMenu = false,
-  isButton = hasMenu,
   icon = hasMenu && 'chevron-down',
-  ...props
+  onPress,
 }) => {
   const { color, backgroundColor } = tones[isSelected ? 'selected' : 'neutral'];
-  const selectionProps = isButton ? {} : { role: 'checkbox', 'aria-checked': isSelected };
+  const selectionProps = hasMenu ? {} : { role: 'checkbox', 'aria-checked': isSelected };
   return (
-    <Touchable style={styles.target} {...selectionProps} {...props}>
+    <Touchable onPress={onPress} style={styles.target} {...selectionProps}>
       <View style={[styles.chip, { backgroundColor }]}>
         <Text variant="captionMedium" numberOfLines={1} style={[styles.label, { color }]}>
           {label}

@@ -32,7 +32,7 @@ export const PlanStoresPage = withPlan(({ plan, route }) => {
       {canFilter && (
         <ChipBar>
           <Chip
-            label={t('plans.allStores')}
+            label={t('sales.stores.allFilter')}
             isSelected={!hasNoRecentFigures}
             onPress={() => setHasNoRecentFigures(false)}
           />
@@ -54,10 +54,10 @@ export const PlanStoresPage = withPlan(({ plan, route }) => {
       toolbar={toolbar}
     >
       <View style={styles.table}>
-        <TableHeader {...headerProps} />
+        {(list.items.length > 0 || list.isFetching) && <TableHeader {...headerProps} />}
         <PagedList
           layout="table"
-          skeleton="cardRows"
+          skeleton="figureRows"
           list={list}
           search={search}
           keyExtractor={({ storeId }) => storeId}

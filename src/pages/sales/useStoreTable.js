@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { salesApi } from '../../api/salesApi';
+import { spacing } from '../../globalStyles';
 import { useFormat, useToday } from '../../hooks/useFormat';
 import { usePagedList } from '../../hooks/useResource';
 import { ROUTES } from '../../navigation/routes';
@@ -12,7 +13,14 @@ const SERVER_SORT = { sortBy: 'actual', sortOrder: 'desc' };
 // Longer amounts do not fit a narrow phone. A store's own page has the exact figure.
 const MAX_AMOUNT_LENGTH = 13;
 const DIGIT_WIDTH = 9.5;
+const SEPARATOR_WIDTH = 4.5;
 const MIN_AMOUNT_WIDTHS = { units: 64, revenue: 80 };
+
+const estimateWidth = text =>
+  [...text].reduce(
+    (sum, character) => sum + (/[.,\s]/.test(character) ? SEPARATOR_WIDTH : DIGIT_WIDTH),
+    spacing.xs
+  );
 
 const useColumns = (plan, rows) => {
   const { t } = useTranslation();
@@ -32,7 +40,7 @@ const useColumns = (plan, rows) => {
     if (!lastEntryDate) return t('sales.stores.never');
     return lastEntryDate === today ? t('common.today') : format.date(lastEntryDate, 'short', false);
   };
-  const maxAmountLength = Math.max(0, ...rows.map(row => formatActual(row)?.length ?? 0));
+  const amountWidths = rows.map(row => estimateWidth(formatActual(row) ?? ''));
 
   return [
     {
@@ -46,13 +54,13 @@ const useColumns = (plan, rows) => {
     {
       key: 'actual',
       label: t(`sales.stores.amount.${plan.metric}`),
-      width: Math.max(MIN_AMOUNT_WIDTHS[plan.metric], maxAmountLength * DIGIT_WIDTH),
+      width: Math.max(MIN_AMOUNT_WIDTHS[plan.metric], ...amountWidths),
       getCell: row => ({ text: formatActual(row), isStrong: true }),
     },
     {
       key: 'sharePercent',
       label: t('sales.stores.share'),
-      width: 58,
+      width: 56,
       getCell: ({ sharePercent }) => ({
         text: sharePercent === null ? null : format.percent(sharePercent),
       }),
@@ -60,7 +68,7 @@ const useColumns = (plan, rows) => {
     {
       key: 'lastEntryDate',
       label: t('sales.stores.lastEntry'),
-      width: 84,
+      width: 90,
       getCell: row => ({
         text: formatLastEntry(row),
         warning: row.hasNoRecentFigures ? t('sales.stores.flagged') : undefined,

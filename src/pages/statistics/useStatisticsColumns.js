@@ -51,6 +51,7 @@ export const useStatisticsColumns = (nameLabel, rows) => {
     {
       key: 'fulfilmentPercent',
       label: t('statistics.columns.percent'),
+      fullLabel: t('statistics.columns.fulfilmentPercent'),
       width: PERCENT_WIDTH,
       getCell: row => ({ text: format.percent(row.fulfilmentPercent), isStrong: true }),
     },

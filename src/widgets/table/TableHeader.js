@@ -5,31 +5,29 @@ import { colors, spacing, TOUCH_TARGET_SIZE } from '../../globalStyles';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { useTableLayout } from './columns';
-
-const REVERSED_ORDERS = { asc: 'desc', desc: 'asc' };
+import { getNextSort, SORT_ICONS, useTableLayout } from './columns';
+import { SortBar } from './SortBar';
 
 /**
- * The column labels. A press sorts names from A and figures from the largest; another reverses it.
+ * The column labels, which sort the table.
  * @param {import('./columns').Column[]} props.columns
  * @param {import('../../utilities/sorting').Sort} props.sort
  */
 export const TableHeader = ({ columns, sort, onSort }) => {
   const { t } = useTranslation();
-  const { cellStyles, isList } = useTableLayout(columns);
+  const { cellStyles, isStacked, isList } = useTableLayout(columns);
+  if (isList) return <SortBar columns={columns} sort={sort} onSort={onSort} />;
 
   return (
     <View style={styles.header}>
       {columns.map(({ key, label }, index) => {
         const isSorted = key === sort.sortBy;
-        const firstOrder = index === 0 ? 'asc' : 'desc';
-        const sortOrder = isSorted ? REVERSED_ORDERS[sort.sortOrder] : firstOrder;
         return (
           <Touchable
             key={key}
             aria-label={t(`common.sort.${isSorted ? sort.sortOrder : 'by'}`, { label })}
-            onPress={() => onSort({ sortBy: key, sortOrder })}
-            style={[styles.cell, isList ? styles.listCell : cellStyles[index]]}
+            onPress={() => onSort(getNextSort(columns, sort, key))}
+            style={[styles.cell, cellStyles[index], isStacked && index === 0 && styles.firstLine]}
           >
             <View style={styles.label}>
               <Text
@@ -39,13 +37,7 @@ export const TableHeader = ({ columns, sort, onSort }) => {
               >
                 {label}
               </Text>
-              {isSorted && (
-                <Icon
-                  name={sort.sortOrder === 'asc' ? 'arrow-up' : 'arrow-down'}
-                  size={14}
-                  color={colors.text}
-                />
-              )}
+              {isSorted && <Icon name={SORT_ICONS[sort.sortOrder]} size={14} color={colors.text} />}
             </View>
           </Touchable>
         );
@@ -63,7 +55,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   cell: { justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
-  listCell: { marginRight: spacing.lg, maxWidth: '100%' },
+  firstLine: { marginBottom: -spacing.lg },
   label: { alignItems: 'center', flexDirection: 'row', gap: 2, maxWidth: '100%' },
   text: { flexShrink: 1 },
   figureText: { textAlign: 'right' },

@@ -50,7 +50,11 @@ const Figure = ({ cell }) => (
 export const TableRow = ({ columns, row, index: rowIndex, onPress }) => {
   const { t } = useTranslation();
   const { cellStyles, isList } = useTableLayout(columns);
-  const cells = columns.map(({ key, label, getCell }) => ({ key, label, ...getCell(row) }));
+  const cells = columns.map(({ key, label, fullLabel = label, getCell }) => ({
+    key,
+    label: fullLabel,
+    ...getCell(row),
+  }));
   const [nameCell, ...figureCells] = cells;
   const Container = onPress ? Touchable : View;
   const description = cells

@@ -8,6 +8,7 @@ import { spacing } from '../../globalStyles';
  * @typedef {object} Column
  * @property {string} key The field that the column sorts by.
  * @property {string} label
+ * @property {string} [fullLabel] Replaces a symbol in `label` where there is room.
  * @property {number} [width] In dp, for every column but the first.
  * @property {(row: object) => Cell} getCell
  *
@@ -20,8 +21,16 @@ import { spacing } from '../../globalStyles';
 
 // The margins of the page and the row.
 export const HORIZONTAL_INSET = 2 * (spacing.gutter + spacing.lg);
-const MIN_FIRST_COLUMN_WIDTH = 88;
+const MIN_FIRST_COLUMN_WIDTH = 84;
 export const MAX_WIDTH_SCALE = 1.3;
+
+export const SORT_ICONS = { asc: 'arrow-up', desc: 'arrow-down' };
+
+/** Returns the sort after a press on `key`: names from A, figures from the largest, or reversed. */
+export const getNextSort = (columns, sort, key) => {
+  const isAscending = key === sort.sortBy ? sort.sortOrder === 'desc' : key === columns[0].key;
+  return { sortBy: key, sortOrder: isAscending ? 'asc' : 'desc' };
+};
 
 /**
  * Returns the style of each column's cells. Where the columns do not fit side by side, the first
@@ -40,7 +49,7 @@ export const useTableLayout = columns => {
     if (index === 1 && isStacked) return styles.lineStart;
     return [styles.fixed, { width: width * fontScale }];
   });
-  return { cellStyles, isList: fontScale > MAX_WIDTH_SCALE || figureWidth > rowWidth };
+  return { cellStyles, isStacked, isList: fontScale > MAX_WIDTH_SCALE || figureWidth > rowWidth };
 };
 
 const styles = StyleSheet.create({
