@@ -43,16 +43,21 @@ export const useResource = (endpoint, args) =>
 
 /**
  * Reads a `definePagedList` endpoint. `data` is the first page, for fields beside `items`.
- * @returns {Resource & {items: object[], hasNextPage: boolean, fetchNextPage: Function}}
+ * @returns {Resource & {items: object[], hasNextPage: boolean, hasNextPageFailed: boolean,
+ *   fetchNextPage: Function}}
  */
 export const usePagedList = (endpoint, args) => {
   const result = endpoint.useInfiniteQuery(args);
   const resource = useCachedResult(endpoint, args, result);
   const pages = resource.data?.pages;
+  const hasNextPageFailed = result.isFetchNextPageError && !isAccessError(result.error);
 
   return {
     ...resource,
     data: pages?.[0],
+    // The loaded pages are still current after a later one has failed.
+    error: hasNextPageFailed ? undefined : resource.error,
+    hasNextPageFailed,
     items: useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]),
     hasNextPage: Boolean(pages?.at(-1).nextCursor),
     fetchNextPage: () => result.hasNextPage && !result.isFetching && result.fetchNextPage(),

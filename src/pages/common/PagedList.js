@@ -10,6 +10,8 @@ import { LoadState } from './LoadState';
 
 const FLOATING_BUTTON_CLEARANCE = 88;
 
+const hasFailed = list => Boolean(list.error || list.hasNextPageFailed);
+
 export const NextPageStatus = ({ list }) => {
   const { t } = useTranslation();
   if (!list.hasNextPage) return null;
@@ -22,7 +24,7 @@ export const NextPageStatus = ({ list }) => {
   ) : (
     <Button
       variant="text"
-      label={t(list.error ? 'common.loadMoreFailed' : 'common.loadMore')}
+      label={t(hasFailed(list) ? 'common.loadMoreFailed' : 'common.loadMore')}
       onPress={list.error ? list.refetch : list.fetchNextPage}
     />
   );
@@ -94,7 +96,7 @@ export const PagedList = ({
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={renderEmptyContent()}
       ListFooterComponent={<NextPageStatus list={list} />}
-      onEndReached={() => list.hasNextPage && !list.error && list.fetchNextPage()}
+      onEndReached={() => list.hasNextPage && !hasFailed(list) && list.fetchNextPage()}
       refreshControl={useRefreshControl()}
       windowSize={7}
       tabIndex={0}

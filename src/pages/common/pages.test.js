@@ -59,3 +59,31 @@ test('a button shows no progress while its question is open', async () => {
   expect(screen.getByText('Void this entry?')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Void', hidden: true })).not.toBeBusy();
 });
+
+describe('a list whose next page has failed', () => {
+  const failNextPage = async () => {
+    const workspace = await createPlanWorkspace();
+    Array.from({ length: 51 }).forEach(() => addEntry(workspace.db, { value: 1 }));
+    await openPlan(workspace);
+    await pressText('See all');
+    workspace.api.intercept('listPlanEntries', () => buildErrorResponse(500, 'server_error'));
+    await pressText(/^(Load|Show) more/);
+    await screen.findByText(/^Couldn’t load more/);
+    return workspace;
+  };
+
+  test('does not call its rows stale', async () => {
+    await failNextPage();
+
+    expect(screen.queryByText(/^Couldn’t refresh/)).toBeNull();
+  });
+
+  test('retries that page', async () => {
+    const { api } = await failNextPage();
+    const callCount = api.getCalls('listPlanEntries').length;
+
+    await pressText(/^Couldn’t load more/);
+
+    expect(api.getCalls('listPlanEntries')[callCount].query.cursor).toBe('50');
+  });
+});
