@@ -74,10 +74,11 @@ defineScene('first-chain', [], async context => {
   await capture('store-form', { isWhole: true });
 });
 
-defineScene('store-form', ['manager'], async context => {
-  const { page, t, capture } = context;
-  await openStores(context);
-  await pressButton(page, /^Harbour Road/);
+defineWorkspaceScene('store-form', ['manager'], async context => {
+  const { page, t, user, capture } = context;
+  await openApp(page, user.email);
+  await openChain(context);
+  await pressButton(page, /^Store 12/);
   await pressButton(page, t('chains.store.edit'));
   await capture('edit', { isWhole: true });
   await fillField(page, t('chains.store.city'), 'Kingston upon Hull');
@@ -85,11 +86,12 @@ defineScene('store-form', ['manager'], async context => {
   await pressButton(page, t('common.save'));
   await page.getByRole('alert').waitFor();
   await capture('save-failed');
+  await goOffline(page);
+  await capture('offline');
+  await page.context().setOffline(false);
   await page.route(/api\/stores\/./, STATE_HANDLERS.loading);
   await pressButton(page, t('common.save'));
   await capture('saving');
-  await goOffline(page);
-  await capture('offline');
 });
 
 defineWorkspaceScene('chain-archive', ['manager'], async context => {

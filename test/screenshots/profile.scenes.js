@@ -25,7 +25,10 @@ defineScene('profile-offline', ['employee'], async context => {
 
 defineScene('profile-form', ALL_ROLES, async context => {
   await openProfile(context);
-  await pressButton(context.page, context.t('profile.editShort'));
+  await pressButton(
+    context.page,
+    `${context.t('profile.editShort')}: ${context.t('profile.details')}`
+  );
   await context.capture();
 });
 

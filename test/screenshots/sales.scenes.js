@@ -223,12 +223,13 @@ defineScene('entry-form', [], async context => {
 defineScene('entry-refused', [], async context => {
   const { page, request, t, capture } = context;
   const workspace = await createWorkspace(request);
-  await createActivePlan(workspace);
-  await page.route(/entries$/, route =>
-    route.request().method() === 'POST'
-      ? route.fulfill({ status: 409, json: { code: 'plan_closed', message: 'Closed', params: {} } })
-      : route.fallback()
-  );
+  const plan = await createActivePlan(workspace);
+  await page.route(/entries$/, async route => {
+    if (route.request().method() === 'POST') {
+      await workspace.manager.post(`/plans/${plan.id}/status`, { status: 'closed' });
+    }
+    await route.fallback();
+  });
   await openApp(page, workspace.manager.email);
   await openPlan(context);
   await pressButton(page, t('sales.add'));

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
+import { findTextFaults } from './textFaults';
 import { scaleText, TEXT_SCALE } from './textScale';
 
 const SETTLE_DELAY_MS = 500;
@@ -34,6 +35,13 @@ const waitForLayout = async page => {
 export const waitUntilLoaded = page =>
   expect(page.getByRole('progressbar', { name: /Loading|Cargando/ })).toHaveCount(0);
 
+/** Also waits for the requests that a card sends once its page has loaded. */
+export const waitUntilSettled = async page => {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await waitUntilLoaded(page);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+};
+
 export const getOutputDirectory = language =>
   `screenshots/${TEXT_SCALE > 1 ? `${language}-large` : language}`;
 
@@ -48,6 +56,7 @@ export const captureScreen = async (page, { language, fileName, isWhole, isLoadi
     await waitForLayout(page);
   }
   await page.screenshot({ path: `${getOutputDirectory(language)}/${fileName}.png` });
+  expect.soft(await page.evaluate(findTextFaults)).toEqual([]);
   if (language === 'en') await checkAccessibility(page);
   await page.setViewportSize(viewport);
 };

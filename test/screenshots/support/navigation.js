@@ -10,11 +10,7 @@ export const openChain = async ({ page, t }) => {
 
 /** Presses "See all" on the card whose heading is `title`. */
 export const openCardList = ({ page, t }, title) =>
-  page
-    .getByRole('heading', { name: title, exact: true })
-    .locator('..')
-    .getByRole('button', { name: t('common.seeAll') })
-    .click();
+  pressButton(page, `${t('common.seeAll')}: ${title}`, { exact: true });
 
 export const searchList = ({ page }, text = 'Market') => page.getByRole('searchbox').fill(text);
 

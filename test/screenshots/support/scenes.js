@@ -4,7 +4,7 @@ import { i18n } from '../../../src/localization/i18n';
 import { addMember } from '../../e2e/support/api';
 import { openApp } from '../../e2e/support/app';
 import { createStaffedWorkspace } from '../../e2e/support/tasks';
-import { captureScreen, waitUntilLoaded } from './capture';
+import { captureScreen, waitUntilSettled } from './capture';
 import { enlargeResponses, STATE_HANDLERS } from './responses';
 import { overrideFontScale, TEXT_SCALE } from './textScale';
 
@@ -84,7 +84,7 @@ export const definePageScenes = (name, { roles, requests, open, filter }) => {
     const { page } = context;
     await openApp(page, email);
     await open(context);
-    await waitUntilLoaded(page);
+    await waitUntilSettled(page);
     await page.route(requests, STATE_HANDLERS.error);
     await page.reload();
     await open(context);
@@ -104,6 +104,10 @@ export const definePageScenes = (name, { roles, requests, open, filter }) => {
       if (filter) {
         await page.route(requests, handleRequest);
         await Promise.all([page.waitForRequest(requests), filter(context)]);
+      }
+      if (state === 'offline-empty') {
+        await waitUntilSettled(page);
+        await page.context().setOffline(true);
       }
       await context.capture('', { isLoading: state === 'loading' });
     })
