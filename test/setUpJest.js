@@ -2,6 +2,7 @@ import { configure } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { contractErrors } from './fakeApi';
+import { setWindow } from './window';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -14,6 +15,8 @@ jest.mock('react-native/Libraries/Utilities/warnOnce');
 jest.mock('react-native/Libraries/Modal/Modal', () => ({
   default: jest.requireActual('./FakeModal').FakeModal,
 }));
+
+beforeEach(() => setWindow());
 
 // Sheets and dialogs then close without a timer.
 beforeEach(() => AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true));

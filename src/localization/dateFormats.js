@@ -27,6 +27,9 @@ const PATTERNS = {
   },
 };
 
+const NO_BREAK_SPACE = '\u00a0';
+const WORD_JOINER = '\u2060';
+
 const isSameYear = (first, second) => first.slice(0, 4) === second.slice(0, 4);
 
 /** Dates are shown as they are; timestamps are shown in the phone's `deviceTimeZone`. */
@@ -50,11 +53,12 @@ export const createDateFormats = ({ language, t, today, deviceTimeZone }) => {
     return formatDate(date, style);
   };
 
-  /** "1–31 March", "1 Sep – 31 Oct 2017" */
+  /** "1–31 March", "1–30 Sep 2017", "1 Sep – 31 Oct 2017" */
   const formatPeriod = (startDate, endDate) => {
     if (startDate === endDate) return formatDate(startDate, 'long');
     if (startDate.slice(0, 7) === endDate.slice(0, 7)) {
-      return `${parseDate(startDate).date()}–${formatDate(endDate, 'long')}`;
+      const style = isSameYear(endDate, today) ? 'long' : 'short';
+      return `${parseDate(startDate).date()}–${formatDate(endDate, style)}`;
     }
     if (isSameYear(startDate, endDate)) {
       return `${formatDate(startDate, 'short', false)} – ${formatDate(endDate)}`;
@@ -76,6 +80,12 @@ export const createDateFormats = ({ language, t, today, deviceTimeZone }) => {
     /** "Today", "Yesterday", "7 Mar" */
     day: (date, style) => formatDayRelativeTo(today, date, style),
     period: formatPeriod,
+    /** A period among other details. Its line wraps only after a dash between two whole dates. */
+    unbrokenPeriod: (startDate, endDate) =>
+      formatPeriod(startDate, endDate)
+        .replaceAll(' ', NO_BREAK_SPACE)
+        .replace(`–${NO_BREAK_SPACE}`, '– ')
+        .replace(/–(?=\d)/, `–${WORD_JOINER}`),
     /** "9:14" */
     time: formatTime,
     /** The day of a timestamp: "Today", "7 Mar" */

@@ -29,6 +29,8 @@ export const createFormatter = ({ language, deviceLocale, today }) => {
     ...numberFormats,
     locale,
     personName: name => (name === FORMER_MEMBER_NAME ? t('common.formerMember') : name),
+    firstName: name =>
+      name === FORMER_MEMBER_NAME ? t('common.formerMember') : name.split(' ')[0],
     /** Joins the parts that are present: "North Line · Leeds". No line starts with the dot. */
     details: (...parts) => parts.filter(Boolean).join('\u00a0· '),
     /** Translates an API or device error by its code, or else gives the server's sentence. */

@@ -4,11 +4,14 @@ import { radius, tones } from '../globalStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+// A later word in lower case is a particle, such as "de".
 const getInitials = name =>
   name
     .trim()
-    .split(/\s+/, 2)
+    .split(/\s+/)
     .map(word => [...word][0])
+    .filter((letter, index) => index === 0 || letter === letter.toUpperCase())
+    .slice(0, 2)
     .join('')
     .toUpperCase();
 

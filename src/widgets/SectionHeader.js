@@ -12,7 +12,7 @@ export const SectionHeader = ({ title, actionLabel, onAction, isInset = false, c
     </Text>
     {children}
     {Boolean(actionLabel) && (
-      <Touchable onPress={onAction} style={styles.action}>
+      <Touchable aria-label={`${actionLabel}: ${title}`} onPress={onAction} style={styles.action}>
         <Text variant="bodyStrong" color="primary">
           {actionLabel}
         </Text>

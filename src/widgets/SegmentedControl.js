@@ -19,7 +19,7 @@ export const SegmentedControl = ({ label, options, value, onChange, disabled = f
           aria-checked={isSelected}
           disabled={disabled}
           onPress={() => onChange(option.value)}
-          style={styles.target}
+          style={[styles.target, isSelected && styles.selectedTarget]}
         >
           <View style={[styles.segment, isSelected && styles.selectedSegment]}>
             <Text
@@ -53,6 +53,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE,
     paddingVertical: TRACK_INSET + 3,
   },
+  // A locked control's value stays legible.
+  selectedTarget: { opacity: 1 },
   segment: {
     borderRadius: radius.control - 2,
     flexGrow: 1,

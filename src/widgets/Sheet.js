@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingTop: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: spacing.sm },
 });

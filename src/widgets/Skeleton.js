@@ -8,14 +8,15 @@ const Block = ({ width = '100%', height = 12 }) => (
   <View style={[styles.block, { width, height }]} />
 );
 
-const Rows = ({ rowCount }) =>
+const Rows = ({ rowCount, hasFigure = false }) =>
   Array.from({ length: rowCount }, (_, index) => (
     <View key={index} style={styles.row}>
-      <Block width={40} height={40} />
+      {!hasFigure && <Block width={40} height={40} />}
       <View style={styles.rowText}>
         <Block width={index % 2 ? '50%' : '70%'} />
         <Block width="35%" height={10} />
       </View>
+      {hasFigure && <Block width={44} />}
     </View>
   ));
 
@@ -26,6 +27,27 @@ const ProgressCard = () => (
     <Block height={10} />
     <Block width="45%" height={10} />
   </Card>
+);
+
+const ProgressCards = ({ cardCount }) =>
+  Array.from({ length: cardCount }, (_, index) => <ProgressCard key={index} />);
+
+const Tiles = () => (
+  <View style={styles.tiles}>
+    {['first', 'second', 'third'].map(key => (
+      <Card key={key} style={styles.tile}>
+        <Block width={28} height={18} />
+        <Block width="80%" height={10} />
+      </Card>
+    ))}
+  </View>
+);
+
+const Photos = () => (
+  <View style={styles.row}>
+    <View style={styles.photo} />
+    <View style={styles.photo} />
+  </View>
 );
 
 const Bubble = ({ width, isOwn }) => (
@@ -45,7 +67,20 @@ const SHAPES = {
       <Rows rowCount={6} />
     </Card>
   ),
-  cards: ['first', 'second', 'third', 'fourth'].map(key => <ProgressCard key={key} />),
+  figureRows: <Rows hasFigure rowCount={3} />,
+  figureCard: (
+    <Card isFlush>
+      <Rows hasFigure rowCount={6} />
+    </Card>
+  ),
+  photos: <Photos />,
+  cards: <ProgressCards cardCount={4} />,
+  dashboard: (
+    <>
+      <Tiles />
+      <ProgressCards cardCount={4} />
+    </>
+  ),
   chart: <View style={{ backgroundColor: colors.mutedSurface, borderRadius: 8, height: 170 }} />,
   detail: (
     <>
@@ -58,7 +93,8 @@ const SHAPES = {
 };
 
 /**
- * Stands in for content during its first load. `cardRows` and `chart` go inside a card.
+ * Stands in for content during its first load. `cardRows`, `figureRows`, `photos` and `chart` go
+ * inside a card.
  * @param {keyof typeof SHAPES} props.shape
  */
 export const Skeleton = ({ shape = 'rows' }) => {
@@ -79,6 +115,14 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+  },
+  tiles: { flexDirection: 'row', gap: spacing.sm },
+  tile: { flex: 1, padding: spacing.md },
+  photo: {
+    backgroundColor: colors.mutedSurface,
+    borderRadius: radius.control,
+    height: 96,
+    width: 96,
   },
   rowText: { flex: 1, gap: spacing.sm },
 });

@@ -50,28 +50,33 @@ export const ChainsPage = ({ navigation }) => {
     </>
   );
 
-  const emptyState = archived ? (
-    <EmptyState
-      illustration="chains"
-      title={t('chains.noArchived.title')}
-      message={t('chains.noArchived.message')}
-    />
-  ) : (
-    <EmptyState
-      illustration="chains"
-      title={t('chains.empty.title')}
-      message={t(canEditChains ? 'chains.empty.message' : 'chains.empty.readerMessage')}
-      actionLabel={canEditChains && t('chains.empty.action')}
-      onAction={addChain}
-    />
-  );
+  const renderEmptyState = () => {
+    const key = archived ? 'noArchived' : 'noCurrent';
+    return hasArchivedChains ? (
+      <EmptyState
+        illustration="chains"
+        title={t(`chains.${key}.title`)}
+        message={t(`chains.${key}.message`)}
+        actionLabel={canEditChains && !archived && t('chains.add')}
+        onAction={addChain}
+      />
+    ) : (
+      <EmptyState
+        illustration="chains"
+        title={t('chains.empty.title')}
+        message={t(canEditChains ? 'chains.empty.message' : 'chains.empty.readerMessage')}
+        actionLabel={canEditChains && t('chains.empty.action')}
+        onAction={addChain}
+      />
+    );
+  };
 
   return (
     <Page title={t('common.tabs.chains')} resource={list} toolbar={toolbar}>
       <PagedList
         list={list}
         search={search}
-        emptyState={emptyState}
+        emptyState={renderEmptyState()}
         hasFloatingButton={canEditChains}
         renderItem={({ id, name, activeStoreCount: count }) => (
           <ListRow

@@ -17,6 +17,7 @@ export const PreviewCard = ({
   emptyMessage,
   onSeeAll,
   maxRowCount = 4,
+  skeleton,
   children,
 }) => {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ export const PreviewCard = ({
           {renderItem(item, index)}
         </Fragment>
       ))}
-      {list.data === undefined && <LoadState isCompact resource={list} />}
+      {list.data === undefined && <LoadState isCompact resource={list} skeleton={skeleton} />}
       {list.data !== undefined && rows.length === 0 && <CardNote>{emptyMessage}</CardNote>}
       {children}
     </Card>

@@ -38,7 +38,7 @@ export const DashboardPage = () => {
       {canReadPlans ? (
         <ActivePlans resource={resource} header={header} />
       ) : (
-        <ResourceContent resource={resource} skeleton="cards">
+        <ResourceContent resource={resource} skeleton="dashboard">
           {() => (
             <>
               {header}

@@ -35,6 +35,11 @@ const ChoiceRow = ({ choice, onChange }) => {
               {selected.detail}
             </Text>
           )}
+          {Boolean(choice.hint) && (
+            <Text variant="caption" color="secondaryText" style={styles.text}>
+              {choice.hint}
+            </Text>
+          )}
         </View>
         <Icon name="chevron-down" />
       </Touchable>

@@ -7,6 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { ActionBar } from '../../widgets/ActionBar';
 import { Banner } from '../../widgets/Banner';
 import { Button } from '../../widgets/Button';
+import { Instruction } from '../../widgets/Instruction';
 import { Text } from '../../widgets/Text';
 
 /** A lost connection or a busy server, as opposed to a refusal of the file. */
@@ -54,7 +55,7 @@ const MainAction = ({ upload, hasChanges, onCommit }) => {
     return <Button label={t('imports.chooseOther')} onPress={upload.pickFile} />;
   }
   if (!preview?.rows || hasChanges === undefined) {
-    return <Button disabled label={t('imports.answerFirst')} />;
+    return <Instruction>{t('imports.answerFirst')}</Instruction>;
   }
   if (!hasChanges) return <Button label={t('common.done')} onPress={() => navigation.goBack()} />;
 

@@ -6,6 +6,7 @@
  * @property {string} [label] Replaces the label that `key` gives.
  * @property {any} value Null while the choice is open.
  * @property {import('../../widgets/OptionSheet').Option[]} options
+ * @property {string} [hint] When to change it.
  * @property {string} [example] The cell that the question is about.
  * @property {(value: any) => object} applyValue Returns the upload's options with `value` chosen.
  */
@@ -81,6 +82,7 @@ export const buildFileChoices = ({ preview: { file, questions } }, t) =>
     file.encoding && {
       key: 'encoding',
       value: file.encoding,
+      hint: t('imports.encodingHint'),
       options: CODE_PAGES.map(value => ({ value, label: t(`imports.encodings.${value}`) })),
       applyValue: encoding => ({ encoding }),
     },

@@ -33,7 +33,7 @@ const usePreview = ({ id, taskId, lastMessage }, write) => {
 
   const content = describeContent(lastMessage.text, lastMessage.attachmentCount);
   if (lastMessage.senderUid === uid) return `${t('common.you')}: ${content}`;
-  return taskId ? `${format.personName(lastMessage.senderName)}: ${content}` : content;
+  return taskId ? `${format.firstName(lastMessage.senderName)}: ${content}` : content;
 };
 
 export const ConversationRow = memo(({ conversation }) => {

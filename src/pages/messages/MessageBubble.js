@@ -47,7 +47,13 @@ export const MessageBubble = memo(({ message, isOwn, day, startsGroup }) => {
             {hasSender && <Avatar name={senderName} size={AVATAR_SIZE} />}
           </View>
         )}
-        <View style={[styles.bubble, isOwn && styles.ownBubble, getFailureStyle(message)]}>
+        <View
+          style={[
+            styles.bubble,
+            isOwn && isDelivered && styles.ownBubble,
+            getFailureStyle(message),
+          ]}
+        >
           {hasSender && (
             <Text variant="captionStrong" color="info" numberOfLines={1}>
               {senderName}

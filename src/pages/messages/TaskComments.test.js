@@ -60,7 +60,7 @@ test('the first comment on a task can be written offline', async () => {
 test('a task’s conversation leads to the task', async () => {
   await openTasksWithComments(['Note 1']);
   await openMessages();
-  await pressLabel(/1 unread, Priya Nair: Note 1/);
+  await pressLabel(/1 unread, Priya: Note 1/);
 
   await pressLabel('Open task');
 

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { useFormat } from '../../hooks/useFormat';
 import { usePermissions } from '../../hooks/useMembership';
+import { useOwnChainName } from '../../hooks/useOwnChainName';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useSignOut } from '../../hooks/useSignOut';
 import { ROUTES } from '../../navigation/routes';
@@ -31,6 +32,7 @@ export const MorePage = ({ navigation }) => {
   const format = useFormat();
   const permissions = usePermissions();
   const { name, membership } = useSelector(selectProfile);
+  const chainName = useOwnChainName();
   const signOut = useSignOut();
   const unreadCount = useUnreadCount();
   const rows = ROWS.filter(({ permission }) => !permission || permissions[permission]);
@@ -43,7 +45,7 @@ export const MorePage = ({ navigation }) => {
             name={name}
             subtitle={format.details(
               t(`common.roles.${membership.role}`),
-              membership.organisation.name
+              chainName ?? membership.organisation.name
             )}
           />
         </Card>

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { ROUTES } from '../../navigation/routes';
 import { Card } from '../../widgets/Card';
 import { ProgressStatusChip } from '../../widgets/ProgressStatusChip';
@@ -15,13 +17,28 @@ import { usePlanText } from './usePlanText';
 /**
  * A plan in a list.
  * @param {boolean} [props.hasPeriod] Gives its dates; otherwise, the time left.
- * @param {boolean} [props.isRow] Drops the card's outline and the chain, for a chain's own card.
+ * @param {boolean} [props.hasChain] False on a chain's or a store's page. The card then says when
+ *   its figures are those of all stores.
+ * @param {boolean} [props.isRow] Drops the card's outline.
  */
-export const PlanCard = memo(({ plan, hasPeriod = true, isRow = false }) => {
+export const PlanCard = memo(({ plan, hasPeriod = true, hasChain = true, isRow = false }) => {
   const navigation = useNavigation();
   const format = useFormat();
   const { describeAmounts, describePeriod, describeTiming } = usePlanText();
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isPublished = plan.status !== 'draft';
+
+  const details = (
+    <Text variant="caption" color="secondaryText">
+      {format.details(
+        hasChain && plan.chainName,
+        plan.storeName ?? (!hasChain && t('plans.allStores')),
+        hasPeriod && describePeriod(plan),
+        (!hasPeriod || plan.status === 'closed' || plan.isReopened) && describeTiming(plan)
+      )}
+    </Text>
+  );
 
   return (
     <Card
@@ -31,17 +48,11 @@ export const PlanCard = memo(({ plan, hasPeriod = true, isRow = false }) => {
       <View style={styles.heading}>
         <View style={styles.names}>
           <Text variant="bodyStrong">{plan.product}</Text>
-          <Text variant="caption" color="secondaryText">
-            {format.details(
-              !isRow && plan.chainName,
-              plan.storeName,
-              hasPeriod && describePeriod(plan),
-              (!hasPeriod || plan.status === 'closed' || plan.isReopened) && describeTiming(plan)
-            )}
-          </Text>
+          {!isLargeText && details}
         </View>
         {isPublished && <Text variant="title">{format.percent(plan.fulfilmentPercent)}</Text>}
       </View>
+      {isLargeText && details}
       {isPublished && <PlanBar plan={plan} />}
       <View style={styles.footer}>
         <Text variant="caption" color="secondaryText" style={styles.amounts}>

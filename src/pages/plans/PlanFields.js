@@ -46,6 +46,7 @@ export const ScopeFields = ({ chains, plan, isLocked }) => {
       <ResourceSelectField
         name="chainId"
         label={t('chains.chain')}
+        icon="domain"
         resource={chains}
         selectsOnlyOption
         fallbackText={plan?.chainName}
@@ -56,6 +57,7 @@ export const ScopeFields = ({ chains, plan, isLocked }) => {
       <ResourceSelectField
         name="storeId"
         label={t('chains.store.title')}
+        icon="store-outline"
         resource={stores}
         options={stores.error && !stores.data ? [] : [allStoresOption, ...stores.options]}
         placeholder={allStoresOption.label}

@@ -122,7 +122,7 @@ export const PlanSummary = ({ plan }) => {
   return (
     <Card>
       <View>
-        <View style={styles.row}>
+        <View style={[styles.row, styles.headline]}>
           <Text variant={isDraft ? 'headline' : 'display'} style={styles.shrinking}>
             {isDraft ? target : format.percent(plan.fulfilmentPercent)}
           </Text>
@@ -153,6 +153,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
+  headline: { marginBottom: spacing.xs, rowGap: spacing.xs },
   shrinking: { flexShrink: 1 },
   divider: { backgroundColor: colors.border, height: 1, marginVertical: spacing.xs },
   note: { alignItems: 'center', flexDirection: 'row', gap: 6, marginTop: spacing.xs },

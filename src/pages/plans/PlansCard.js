@@ -19,7 +19,7 @@ export const PlansCard = ({ scope, name, canCreate = false }) => {
       title={t('common.tabs.plans')}
       list={list}
       maxRowCount={3}
-      renderItem={plan => <PlanCard isRow plan={plan} />}
+      renderItem={plan => <PlanCard isRow hasChain={false} plan={plan} />}
       emptyMessage={t(scope.chainId ? 'plans.noneForChain' : 'plans.noneForStore')}
       onSeeAll={() => navigation.navigate(ROUTES.SCOPED_PLANS, { scope, name })}
     >

@@ -81,7 +81,7 @@ export const PlansPage = ({ navigation, route }) => {
         search={search}
         emptyState={emptyState}
         hasFloatingButton={canCreate}
-        renderItem={plan => <PlanCard plan={plan} />}
+        renderItem={plan => <PlanCard plan={plan} hasChain={!scope} />}
       />
       {canCreate && list.items.length > 0 && (
         <FloatingButton

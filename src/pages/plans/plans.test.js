@@ -121,7 +121,7 @@ describe('actions', () => {
     await chooseMenuAction('Copy to next period');
     await pressText('Save draft');
 
-    expect(await screen.findByText('North Line · All stores · 1–30 April')).toBeOnTheScreen();
+    expect(await screen.findByText('North Line · All stores · 1–\u206030 April')).toBeOnTheScreen();
   });
 });
 
@@ -224,6 +224,25 @@ describe('form', () => {
 });
 
 describe('lists', () => {
+  test('the on-track count leaves out a plan that has not started', async () => {
+    const workspace = await createPlanWorkspace();
+    addPlan(workspace.db, { product: 'Zinc', startDate: '2027-04-01', endDate: '2027-04-30' });
+
+    await renderApp(workspace);
+
+    expect(await screen.findByText('0 of 1 on track')).toBeOnTheScreen();
+  });
+
+  test('Store detail says that a chain plan’s figures are those of all stores', async () => {
+    await renderApp(await createPlanWorkspace());
+
+    await pressLabel('Chains');
+    await pressText('North Line');
+    await pressText('Store 12');
+
+    expect(await screen.findByText(/^All stores · /)).toBeOnTheScreen();
+  });
+
   test('the status filter narrows the Plans tab', async () => {
     const workspace = await createPlanWorkspace();
     addPlan(workspace.db, { product: 'Zinc', status: 'draft' });

@@ -10,9 +10,7 @@ export const usePlanText = () => {
   const format = useFormat();
   const today = useToday();
 
-  // With no-break spaces, a line wraps only after the period's dash.
-  const describePeriod = plan =>
-    format.period(plan.startDate, plan.endDate).replaceAll(' ', '\u00a0').replace('–\u00a0', '– ');
+  const describePeriod = plan => format.unbrokenPeriod(plan.startDate, plan.endDate);
 
   return {
     describePeriod,

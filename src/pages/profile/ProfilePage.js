@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { colors } from '../../globalStyles';
 import { useAction } from '../../hooks/useAction';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
+import { useOwnChainName } from '../../hooks/useOwnChainName';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
 import { useSignOut } from '../../hooks/useSignOut';
 import { getCountryName } from '../../localization/regions';
@@ -53,6 +54,7 @@ const OrganisationCard = () => {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const { organisation, role } = useMembership();
+  const chainName = useOwnChainName();
   const { canEditOrganisation } = usePermissions();
 
   return (
@@ -72,6 +74,9 @@ const OrganisationCard = () => {
         value={describeTimeZone(organisation.timeZone, i18n.language)}
       />
       <DetailRow label={t('profile.organisation.role')} value={t(`common.roles.${role}`)} />
+      {Boolean(chainName) && (
+        <DetailRow label={t('profile.organisation.chain')} value={chainName} />
+      )}
     </Card>
   );
 };

@@ -15,7 +15,7 @@ import { createWorkspace } from '../../../test/workspace';
 describe('profile', () => {
   test('a saved phone number is shown', async () => {
     await openMoreRow(await createWorkspace(), 'Profile');
-    await pressText('Edit');
+    await pressLabel('Edit: Your details');
 
     await fillField('Phone (optional)', '\u202A+44\u00A07700 900123\u202C');
     await pressText('Save');
@@ -25,7 +25,7 @@ describe('profile', () => {
 
   test('text that is not a phone number is refused', async () => {
     await openMoreRow(await createWorkspace(), 'Profile');
-    await pressText('Edit');
+    await pressLabel('Edit: Your details');
 
     await fillField('Phone (optional)', 'call me');
     await pressText('Save');
@@ -43,7 +43,7 @@ describe('profile', () => {
 
   test('a manager changes the time zone', async () => {
     await openMoreRow(await createWorkspace(), 'Profile');
-    await pressText('Change');
+    await pressLabel('Edit: Organisation');
 
     await selectOption('Time zone', /^London/);
     await pressText('Save');
@@ -56,7 +56,7 @@ describe('profile', () => {
     await openMoreRow(await createWorkspace({ role: 'rep' }), 'Profile');
 
     expect(await screen.findByText('Organisation')).toBeOnTheScreen();
-    expect(screen.queryByText('Change')).toBeNull();
+    expect(screen.queryByLabelText('Edit: Organisation')).toBeNull();
   });
 });
 

@@ -26,6 +26,7 @@ export const EntriesCard = ({ planId, store, hasFailedEntries = true }) => {
     <PreviewCard
       title={t('sales.entries.title')}
       list={list}
+      skeleton="figureRows"
       items={items.filter(({ write }) => hasFailedEntries || write?.status !== 'failed')}
       renderItem={entry => <EntryRow entry={entry} titleField={getTitleField({ planId, store })} />}
       emptyMessage={t('sales.entries.none')}

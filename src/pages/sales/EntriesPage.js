@@ -81,6 +81,7 @@ export const EntriesPage = ({ route }) => {
     >
       <PagedList
         list={list}
+        skeleton="figureCard"
         items={items}
         renderItem={entry => (
           <EntryRow entry={entry} titleField={getTitleField({ planId, store })} />

@@ -12,9 +12,12 @@ import { Text } from '../../widgets/Text';
 import { WriteStatusChip } from '../../widgets/WriteStatusChip';
 import { FailedWriteActions } from '../common/FailedWriteActions';
 
-// Below this width, a badge or a long amount leaves too little room for the title's words.
+// Below this width, a badge leaves too little room for the title's words.
 const MIN_REGULAR_WIDTH = 360;
-const MAX_INLINE_AMOUNT_LENGTH = 10;
+// An amount up to this length stays beside any title.
+const MAX_SHORT_AMOUNT_LENGTH = 6;
+// The window width in dp that each character needs for a title and its amount to share a line.
+const CHARACTER_WIDTH = 11;
 
 /**
  * An entry from the server, or a queued one, which has a `write` and no detail page.
@@ -44,9 +47,10 @@ export const EntryRow = memo(({ entry, titleField = 'store' }) => {
     titleField === 'product' && entry.metric === 'units'
       ? format.amount(entry.value, entry)
       : format.columnValue(entry.value, entry);
-  const isStacked =
-    width / fontScale < MIN_REGULAR_WIDTH &&
-    (Boolean(write) || amountText.length > MAX_INLINE_AMOUNT_LENGTH);
+  const lineWidth = (titles[titleField].length + amountText.length) * CHARACTER_WIDTH;
+  const isStacked = write
+    ? width / fontScale < MIN_REGULAR_WIDTH
+    : amountText.length > MAX_SHORT_AMOUNT_LENGTH && width / fontScale < lineWidth;
   const amount = (
     <View style={[styles.amount, !isStacked && styles.inlineAmount]}>
       <WriteStatusChip status={write?.status} />

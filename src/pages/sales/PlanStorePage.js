@@ -68,7 +68,7 @@ export const PlanStorePage = withPlan(({ plan, navigation, route }) => {
     <DetailPage
       kindTitle={t('chains.store.title')}
       name={store.name}
-      subtitle={format.details(plan.product, format.period(plan.startDate, plan.endDate))}
+      subtitle={format.details(plan.product, format.unbrokenPeriod(plan.startDate, plan.endDate))}
       resource={resource}
       // Each card has its own load state, so that queued entries show when nothing is cached.
       contentResource={isAccessError(resource.error) ? resource : { data: plan }}

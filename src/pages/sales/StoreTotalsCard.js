@@ -34,7 +34,7 @@ export const StoreTotalsCard = ({ plan }) => {
       />
       {storeCount === 0 && <CardNote>{t('sales.stores.empty')}</CardNote>}
       {storeCount > 0 && <TableHeader {...headerProps} />}
-      {list.data === undefined && <LoadState isCompact resource={list} />}
+      {list.data === undefined && <LoadState isCompact resource={list} skeleton="figureRows" />}
       {list.items.slice(0, MAX_ROW_COUNT).map(renderRow)}
     </Card>
   );

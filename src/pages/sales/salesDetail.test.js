@@ -5,6 +5,7 @@ import { addStore } from '../../../test/fakeApi/handlers/chains';
 import { addEntry } from '../../../test/fakeApi/handlers/sales';
 import { createPlanWorkspace, openPlan } from '../../../test/planWorkspace';
 import { fillField, pressLabel, pressText } from '../../../test/renderApp';
+import { setWindow } from '../../../test/window';
 import * as cardModule from '../../widgets/Card';
 import * as axesModule from '../../widgets/chart/ChartAxes';
 import * as pageModule from '../common/Page';
@@ -100,6 +101,25 @@ describe('store table', () => {
       expect(rows.map(row => row.props.accessibilityLabel.split(',')[0])).toEqual(names);
     });
 
+  test('with large text it is sorted from a menu', async () => {
+    setWindow({ fontScale: 2 });
+    await openPlanWithSales();
+
+    fireEvent.press((await screen.findAllByText('Units'))[0]);
+    await pressText('Store');
+
+    await expectStoreOrder(['Harbour Road', 'Market Square', 'Store 12']);
+  });
+
+  test('with large text an arrow reverses the order', async () => {
+    setWindow({ fontScale: 2 });
+    await openPlanWithSales();
+
+    await pressLabel(/^Units, sorted/);
+
+    await expectStoreOrder(['Harbour Road', 'Store 12', 'Market Square']);
+  });
+
   test.each([
     [
       'Store',
@@ -143,7 +163,7 @@ describe('store table', () => {
     await openPlanWithSales();
 
     await pressLabel(/^Harbour Road, Units: 150/);
-    await screen.findByText('Share of plan');
+    await screen.findByText('Share of sales');
     await pressText('Add sales entry');
 
     expect(await screen.findByLabelText('Store: Harbour Road')).toBeOnTheScreen();

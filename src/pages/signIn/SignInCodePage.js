@@ -12,6 +12,7 @@ import { useNotify } from '../../hooks/useNotify';
 import { useSubmit } from '../../hooks/useSubmit';
 import { Button } from '../../widgets/Button';
 import { TextField } from '../../widgets/form/TextField';
+import { Instruction } from '../../widgets/Instruction';
 import { Text } from '../../widgets/Text';
 import { FormPage } from '../common/FormPage';
 
@@ -39,11 +40,12 @@ const ResendButton = ({ email, onResent }) => {
     onResent();
   });
 
-  return (
+  return seconds > 0 ? (
+    <Instruction>{t('signIn.code.resendIn', { seconds })}</Instruction>
+  ) : (
     <Button
       variant="text"
-      label={t(seconds > 0 ? 'signIn.code.resendIn' : 'signIn.code.resend', { seconds })}
-      disabled={seconds > 0}
+      label={t('signIn.code.resend')}
       isLoading={isResending}
       onPress={resend}
     />

@@ -1,11 +1,10 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { chainApi } from '../../api/chainApi';
 import { statisticsApi } from '../../api/statisticsApi';
 import { useFormat } from '../../hooks/useFormat';
-import { useMembership, usePermissions } from '../../hooks/useMembership';
+import { usePermissions } from '../../hooks/useMembership';
+import { useOwnChainName } from '../../hooks/useOwnChainName';
 import { useResource } from '../../hooks/useResource';
 import { ROUTES } from '../../navigation/routes';
 import { ActionBar } from '../../widgets/ActionBar';
@@ -56,8 +55,7 @@ export const StatisticsPage = ({ navigation }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { canEditPlans } = usePermissions();
-  const ownChainId = useMembership().chainId;
-  const ownChainName = useResource(chainApi.endpoints.getChain, ownChainId ?? skipToken).data?.name;
+  const ownChainName = useOwnChainName();
   const filter = useStatisticsFilter();
   const [tableName, setTableName] = useState(TABLE_NAMES[0]);
   const [sort, setSort] = useState(DEFAULT_SORT);

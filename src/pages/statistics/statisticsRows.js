@@ -15,7 +15,11 @@ export const MISSING_VALUE = '–';
 const getMeasureName = ({ currency }, t) => currency ?? t('statistics.units');
 
 const describePlanScope = (plan, format) =>
-  format.details(plan.chainName, plan.storeName, format.period(plan.startDate, plan.endDate));
+  format.details(
+    plan.chainName,
+    plan.storeName,
+    format.unbrokenPeriod(plan.startDate, plan.endDate)
+  );
 
 /** @returns {StatisticsRow[]} */
 const buildChainRows = ({ chains }, { t, format }) =>

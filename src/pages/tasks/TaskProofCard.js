@@ -33,7 +33,7 @@ export const TaskProofCard = ({ task, resource }) => {
     isLoadingProof && (
       <Card isFlush>
         <SectionHeader isInset title={title} />
-        <LoadState isCompact resource={resource} />
+        <LoadState isCompact resource={resource} skeleton="photos" />
       </Card>
     )
   );

@@ -28,7 +28,7 @@ const StoresField = ({ chainId, currentStores }) => {
     <ResourceSelectField
       name="storeIds"
       label={t('team.stores')}
-      icon="map-marker-outline"
+      icon="store-outline"
       hint={stores.data?.length === 0 && t('team.noStoresHint')}
       resource={stores}
       options={[...stores.options, ...closedOptions]}
@@ -70,7 +70,7 @@ export const AccessFields = ({ member }) => {
         <ResourceSelectField
           name="chainId"
           label={t('team.chain')}
-          icon="store-outline"
+          icon="domain"
           hint={t(chains.data?.length === 0 ? 'team.noChainsHint' : 'team.chainHint')}
           resource={chains}
           selectsOnlyOption
