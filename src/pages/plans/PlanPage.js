@@ -8,6 +8,7 @@ import { getPlanStatus } from '../../utilities/plans';
 import { ActionBar } from '../../widgets/ActionBar';
 import { Banner } from '../../widgets/Banner';
 import { Button } from '../../widgets/Button';
+import { Deferred } from '../../widgets/Deferred';
 import { OverflowMenu } from '../../widgets/OverflowMenu';
 import { DetailPage } from '../common/DetailPage';
 import { PlanUploadsCard } from '../imports/PlanUploadsCard';
@@ -104,11 +105,17 @@ export const PlanPage = ({ route }) => {
               <FailedEntriesCard planId={planId} />
               <FlaggedStoresCard planId={planId} />
               <SalesChartCard plan={plan} />
-              <StoreTotalsCard plan={plan} />
-              <EntriesCard planId={planId} hasFailedEntries={false} />
+              <Deferred>
+                <StoreTotalsCard plan={plan} />
+                <EntriesCard planId={planId} hasFailedEntries={false} />
+              </Deferred>
             </>
           )}
-          {plan.hasEntries && <PlanUploadsCard plan={plan} />}
+          {plan.hasEntries && (
+            <Deferred>
+              <PlanUploadsCard plan={plan} />
+            </Deferred>
+          )}
         </>
       )}
     </DetailPage>
