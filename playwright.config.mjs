@@ -41,6 +41,7 @@ export default defineConfig({
       ...screenshotProject,
       use: { viewport: { width: 320, height: 680 }, locale: 'es-ES' },
     },
+    { name: 'large-text', ...screenshotProject, metadata: { textScale: 2 } },
   ],
   webServer: [
     {

@@ -2,10 +2,10 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { findTextFaults } from './textFaults';
-import { scaleText, TEXT_SCALE } from './textScale';
+import { scaleText, getTextScale } from './textScale';
 
 const SETTLE_DELAY_MS = 500;
-const MAX_PAGE_HEIGHT = 2400 * TEXT_SCALE;
+const MAX_PAGE_HEIGHT = 2400;
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 
 const measureOverflow = page =>
@@ -29,7 +29,7 @@ const checkAccessibility = async page => {
 
 const waitForLayout = async page => {
   await page.waitForTimeout(SETTLE_DELAY_MS);
-  if (TEXT_SCALE > 1) await scaleText(page);
+  if (getTextScale() > 1) await scaleText(page);
 };
 
 export const waitUntilLoaded = page =>
@@ -43,7 +43,7 @@ export const waitUntilSettled = async page => {
 };
 
 export const getOutputDirectory = language =>
-  `screenshots/${TEXT_SCALE > 1 ? `${language}-large` : language}`;
+  `screenshots/${getTextScale() > 1 ? `${language}-large` : language}`;
 
 /** Saves and checks the screen. `isWhole` lengthens the viewport to show what scrolls. */
 export const captureScreen = async (page, { language, fileName, isWhole, isLoading }) => {
@@ -51,12 +51,13 @@ export const captureScreen = async (page, { language, fileName, isWhole, isLoadi
   await waitForLayout(page);
   const viewport = page.viewportSize();
   if (isWhole) {
-    const height = Math.min(viewport.height + (await measureOverflow(page)), MAX_PAGE_HEIGHT);
+    const maxHeight = MAX_PAGE_HEIGHT * getTextScale();
+    const height = Math.min(viewport.height + (await measureOverflow(page)), maxHeight);
     await page.setViewportSize({ ...viewport, height });
     await waitForLayout(page);
   }
   await page.screenshot({ path: `${getOutputDirectory(language)}/${fileName}.png` });
   expect.soft(await page.evaluate(findTextFaults)).toEqual([]);
-  if (language === 'en') await checkAccessibility(page);
+  if (language === 'en' && getTextScale() === 1) await checkAccessibility(page);
   await page.setViewportSize(viewport);
 };

@@ -6,7 +6,7 @@ import { openApp } from '../../e2e/support/app';
 import { createStaffedWorkspace } from '../../e2e/support/tasks';
 import { captureScreen, waitUntilSettled } from './capture';
 import { enlargeResponses, STATE_HANDLERS } from './responses';
-import { overrideFontScale, TEXT_SCALE } from './textScale';
+import { overrideFontScale, getTextScale } from './textScale';
 
 export const ALL_ROLES = ['manager', 'rep', 'coordinator', 'employee'];
 /** The roles that see plans, statistics and the team, and that assign tasks. */
@@ -17,7 +17,7 @@ const defineTests = (name, roles, run) =>
     test(`${name} ${role ?? ''}`, async ({ page, request, locale }) => {
       const language = locale.slice(0, 2);
       if (language === 'es') await enlargeResponses(page);
-      if (TEXT_SCALE > 1) await overrideFontScale(page);
+      if (getTextScale() > 1) await overrideFontScale(page);
       const capture = (state, options) => {
         const fileName = [name, role, state].filter(Boolean).join('--');
         return captureScreen(page, { language, fileName, ...options });

@@ -1,6 +1,9 @@
-// Imitates a phone's text size setting, which the browser lacks: TEXT_SCALE=2 is 200%.
+// Imitates a phone's text size setting, which the browser lacks.
 
-export const TEXT_SCALE = Number(process.env.TEXT_SCALE ?? 1);
+import { test } from '@playwright/test';
+
+/** Returns the running project's `textScale`, where 2 is 200%. */
+export const getTextScale = () => test.info().project.metadata.textScale ?? 1;
 
 // The limits of `widgets/Text`, as [smallest font size, largest scale].
 const SCALE_LIMITS = [
@@ -16,7 +19,7 @@ const SCALE_LIMITS = [
 export const overrideFontScale = page =>
   page.route('**/assets/*.js', async route => {
     const response = await route.fetch();
-    const body = (await response.text()).replaceAll('fontScale:1,', `fontScale:${TEXT_SCALE},`);
+    const body = (await response.text()).replaceAll('fontScale:1,', `fontScale:${getTextScale()},`);
     await route.fulfill({ response, body });
   });
 
@@ -37,5 +40,5 @@ export const scaleText = page =>
           element.style.setProperty('line-height', `${parseFloat(lineHeight) * scale}px`);
         });
     },
-    [TEXT_SCALE, SCALE_LIMITS]
+    [getTextScale(), SCALE_LIMITS]
   );
