@@ -81,7 +81,7 @@ export const createDateFormats = ({ language, t, today, deviceTimeZone }) => {
     day: (date, style) => formatDayRelativeTo(today, date, style),
     period: formatPeriod,
     /** A period among other details. Its line wraps only after a dash between two whole dates. */
-    unbrokenPeriod: (startDate, endDate) =>
+    nonBreakingPeriod: (startDate, endDate) =>
       formatPeriod(startDate, endDate)
         .replaceAll(' ', NO_BREAK_SPACE)
         .replace(`–${NO_BREAK_SPACE}`, '– ')

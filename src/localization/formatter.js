@@ -18,6 +18,9 @@ export const createFormatter = ({ language, deviceLocale, today }) => {
   const dateFormats = createDateFormats({ language, t, today, deviceTimeZone });
   const numberFormats = createNumberFormats({ locale, t });
 
+  const formatPersonName = (name, text = name) =>
+    name === FORMER_MEMBER_NAME ? t('common.formerMember') : text;
+
   const formatErrorParam = (name, value) => {
     if (name.endsWith('Bytes')) return numberFormats.fileSize(value);
     if (typeof value === 'number' && name !== 'count') return numberFormats.number(value);
@@ -28,9 +31,8 @@ export const createFormatter = ({ language, deviceLocale, today }) => {
     ...dateFormats,
     ...numberFormats,
     locale,
-    personName: name => (name === FORMER_MEMBER_NAME ? t('common.formerMember') : name),
-    firstName: name =>
-      name === FORMER_MEMBER_NAME ? t('common.formerMember') : name.split(' ')[0],
+    personName: name => formatPersonName(name),
+    firstName: name => formatPersonName(name, name.split(' ')[0]),
     /** Joins the parts that are present: "North Line · Leeds". No line starts with the dot. */
     details: (...parts) => parts.filter(Boolean).join('\u00a0· '),
     /** Translates an API or device error by its code, or else gives the server's sentence. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET_SIZE } from '../globalStyles';
 import { Text } from './Text';
 
-/** Takes the place of a button that is not available yet, and says what it waits for. */
+/** Replaces a button that is not available yet, and says what it waits for. */
 export const Instruction = ({ children }) => (
   <View style={styles.frame}>
     <Text variant="bodyMedium" color="secondaryText" style={styles.text}>

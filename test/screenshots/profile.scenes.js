@@ -35,7 +35,7 @@ defineScene('profile-form', ALL_ROLES, async context => {
 defineScene('organisation-form', ['manager'], async context => {
   const { page, t, capture } = context;
   await openProfile(context);
-  await pressButton(page, t('profile.organisation.change'));
+  await pressButton(page, t('profile.editShort'));
   await capture();
   await pressButton(page, `${t('profile.organisation.timeZone')}:`);
   await capture('time-zone-picker');

@@ -107,8 +107,16 @@ defineScene('plan-stores--flagged', ['manager'], async context => {
   const { page, t, capture } = context;
   await openPlan(context);
   await pressButton(page, t('sales.stores.flaggedCount', { count: 2, amount: 2 }));
-  await pressButton(page, t('common.sort.by', { label: t('sales.stores.lastEntry') }));
   await capture();
+  const label = t('sales.stores.lastEntry');
+  const columnButton = page.getByRole('button', { name: t('common.sort.by', { label }) });
+  if (await columnButton.isVisible()) {
+    await columnButton.click();
+  } else {
+    await pressButton(page, t('sales.stores.amount.units'), { exact: true });
+    await page.getByRole('radio', { name: label }).click();
+  }
+  await capture('sorted');
 });
 
 definePageScenes('plan-store', {

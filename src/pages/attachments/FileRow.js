@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -17,12 +18,16 @@ const APPEARANCES = [
   { pattern: /./, icon: 'file-document', tone: 'info' },
 ];
 
-/** A file that opens in the share sheet. */
+/** A file that opens in the share sheet. It shows its own error, since a sheet hides the snackbar. */
 export const FileRow = ({ file, onRemove }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const format = useFormat();
-  const [openFile, isOpening] = useAction(() => dispatch(shareAttachment(file)));
+  const [error, setError] = useState();
+  const [openFile, isOpening] = useAction(() => {
+    setError(undefined);
+    return dispatch(shareAttachment(file)).catch(setError);
+  });
   const { icon, tone } = APPEARANCES.find(({ pattern }) => pattern.test(file.name));
   const { color, backgroundColor } = tones[tone];
 
@@ -43,6 +48,11 @@ export const FileRow = ({ file, onRemove }) => {
           <Text variant="caption" color="secondaryText">
             {format.fileSize(file.sizeBytes)}
           </Text>
+          {error && (
+            <Text role="alert" aria-live="polite" variant="caption" color="error">
+              {format.error(error)}
+            </Text>
+          )}
         </View>
         {!onRemove && <Icon name="chevron-right" />}
       </Touchable>

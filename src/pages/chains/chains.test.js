@@ -96,3 +96,12 @@ test('after an offline restart the list opens from the cache with its age', asyn
   expect(await screen.findByText('Green Cross')).toBeOnTheScreen();
   expect(screen.getByText(/You’re offline. Last updated: Today/)).toBeOnTheScreen();
 });
+
+test('with every chain archived, the list does not ask for a first one', async () => {
+  const workspace = await createWorkspace();
+  workspace.chain.archived = true;
+
+  await openChains(workspace);
+
+  expect(await screen.findByText('No current chains')).toBeOnTheScreen();
+});

@@ -18,8 +18,8 @@ import { StaleDataBanner } from './StaleDataBanner';
  * The frame of every page: safe areas, keyboard avoidance, header and offline banner.
  *
  * @param {import('../../hooks/useResource').Resource} [props.resource] Whose age the banner gives.
- *   While access to it is denied, the page has no toolbar or footer.
- * @param {string} [props.offlineMessage] Replaces that banner's text.
+ *   While access to it is denied, the page has no footer.
+ * @param {string} [props.offlineMessage] Replaces that banner's text while offline.
  * @param {import('react').ReactNode} [props.headerActions] Such as an `OverflowMenu`.
  * @param {import('react').ReactNode} [props.toolbar] Search and filters, which do not scroll.
  * @param {import('react').ReactNode} [props.footer] An `ActionBar` or a composer.
@@ -41,8 +41,7 @@ export const Page = ({
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
-  const isAccessible = !isAccessError(resource?.error);
-  const hasFooter = isAccessible && Boolean(footer);
+  const hasFooter = Boolean(footer) && !isAccessError(resource?.error);
 
   const backButton = !isTab && navigation.canGoBack() && (
     <IconButton
@@ -68,7 +67,7 @@ export const Page = ({
         {headerActions}
       </Header>
       <StaleDataBanner resource={resource} offlineMessage={offlineMessage} />
-      {isAccessible && toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       <View style={styles.content}>{children}</View>
       {hasFooter && <PageFooter>{footer}</PageFooter>}
       <View style={[hasFooter && styles.footerInset, { height: bottomInset }]} />

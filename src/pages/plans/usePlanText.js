@@ -10,7 +10,7 @@ export const usePlanText = () => {
   const format = useFormat();
   const today = useToday();
 
-  const describePeriod = plan => format.unbrokenPeriod(plan.startDate, plan.endDate);
+  const describePeriod = plan => format.nonBreakingPeriod(plan.startDate, plan.endDate);
 
   return {
     describePeriod,

@@ -61,7 +61,7 @@ const OrganisationCard = () => {
     <Card>
       <SectionHeader
         title={t('profile.organisation.title')}
-        actionLabel={canEditOrganisation && t('profile.organisation.change')}
+        actionLabel={canEditOrganisation && t('profile.editShort')}
         onAction={() => navigation.navigate(ROUTES.ORGANISATION_FORM)}
       />
       <DetailRow label={t('profile.organisation.supplier')} value={organisation.name} />

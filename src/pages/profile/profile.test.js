@@ -52,6 +52,12 @@ describe('profile', () => {
     expect(await screen.findByText(/^London/)).toBeOnTheScreen();
   });
 
+  test('a coordinator sees their chain', async () => {
+    await openMoreRow(await createWorkspace({ role: 'chain_coordinator' }), 'Profile');
+
+    expect(await screen.findByText('North Line')).toBeOnTheScreen();
+  });
+
   test('a rep cannot edit the organisation', async () => {
     await openMoreRow(await createWorkspace({ role: 'rep' }), 'Profile');
 

@@ -17,7 +17,7 @@ const MIN_REGULAR_WIDTH = 360;
 // An amount up to this length stays beside any title.
 const MAX_SHORT_AMOUNT_LENGTH = 6;
 // The window width in dp that each character needs for a title and its amount to share a line.
-const CHARACTER_WIDTH = 11;
+const WINDOW_WIDTH_PER_CHARACTER = 11;
 
 /**
  * An entry from the server, or a queued one, which has a `write` and no detail page.
@@ -47,7 +47,7 @@ export const EntryRow = memo(({ entry, titleField = 'store' }) => {
     titleField === 'product' && entry.metric === 'units'
       ? format.amount(entry.value, entry)
       : format.columnValue(entry.value, entry);
-  const lineWidth = (titles[titleField].length + amountText.length) * CHARACTER_WIDTH;
+  const lineWidth = (titles[titleField].length + amountText.length) * WINDOW_WIDTH_PER_CHARACTER;
   const isStacked = write
     ? width / fontScale < MIN_REGULAR_WIDTH
     : amountText.length > MAX_SHORT_AMOUNT_LENGTH && width / fontScale < lineWidth;

@@ -30,7 +30,7 @@ const StoreSummary = ({ plan, store, dailyTotals }) => {
       <KeyFigures
         figures={[
           { label: t(`plans.metrics.${plan.metric}`), value: format.value(actual, plan) },
-          { label: t('sales.stores.shareOfPlan'), value: format.percent(sharePercent) },
+          { label: t('sales.stores.shareOfSales'), value: format.percent(sharePercent) },
           { label: t('sales.stores.lastEntry'), value: format.day(dailyTotals.at(-1).date) },
         ]}
       />
@@ -68,7 +68,10 @@ export const PlanStorePage = withPlan(({ plan, navigation, route }) => {
     <DetailPage
       kindTitle={t('chains.store.title')}
       name={store.name}
-      subtitle={format.details(plan.product, format.unbrokenPeriod(plan.startDate, plan.endDate))}
+      subtitle={format.details(
+        plan.product,
+        format.nonBreakingPeriod(plan.startDate, plan.endDate)
+      )}
       resource={resource}
       // Each card has its own load state, so that queued entries show when nothing is cached.
       contentResource={isAccessError(resource.error) ? resource : { data: plan }}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isAccessError } from '../../api/sendRequest';
 import { colors, spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
 import { useSearch } from '../../hooks/useSearch';
@@ -24,6 +25,8 @@ export const PlanStoresPage = withPlan(({ plan, route }) => {
   const { list, headerProps, renderRow } = useStoreTable(plan, { search, hasNoRecentFigures });
   const canFilter =
     isPlanRunning(plan) || hasNoRecentFigures || list.data?.noRecentFiguresCount > 0;
+  // After a failed sort, the header leads back to the order that is cached.
+  const hasHeader = list.data ? list.items.length > 0 : !isAccessError(list.error);
   const emptyKey = hasNoRecentFigures ? 'sales.stores.noneFlagged' : 'chains.noStores';
 
   const toolbar = (
@@ -54,7 +57,7 @@ export const PlanStoresPage = withPlan(({ plan, route }) => {
       toolbar={toolbar}
     >
       <View style={styles.table}>
-        {(list.items.length > 0 || list.isFetching) && <TableHeader {...headerProps} />}
+        {hasHeader && <TableHeader {...headerProps} />}
         <PagedList
           layout="table"
           skeleton="figureRows"

@@ -4,7 +4,7 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 import { addStore } from '../../../test/fakeApi/handlers/chains';
 import { addEntry } from '../../../test/fakeApi/handlers/sales';
 import { createPlanWorkspace, openPlan } from '../../../test/planWorkspace';
-import { fillField, pressLabel, pressText } from '../../../test/renderApp';
+import { fillField, pressLabel, pressText, setConnected } from '../../../test/renderApp';
 import { setWindow } from '../../../test/window';
 import * as cardModule from '../../widgets/Card';
 import * as axesModule from '../../widgets/chart/ChartAxes';
@@ -68,6 +68,23 @@ describe('chart', () => {
     expect(screen.queryByText('Harbour Road')).toBeNull();
   });
 
+  test('a target line without room for its label has a legend', async () => {
+    await openPlanWithSales({ endDate: '2027-03-10' });
+
+    await layOutChart();
+
+    expect(screen.getByText('Target 100 a day')).toBeOnTheScreen();
+  });
+
+  test('a weekly axis ends on the plan’s last day', async () => {
+    await openPlanWithSales({ endDate: '2027-07-31' });
+
+    await layOutChart();
+
+    const labels = screen.UNSAFE_getAllByType(axesModule.ChartLabel);
+    expect(labels.map(({ props }) => props.children)).toContain('31 Jul');
+  });
+
   test('a screen reader gets a summary', async () => {
     await openPlanWithSales();
 
@@ -100,6 +117,17 @@ describe('store table', () => {
       const rows = screen.getAllByLabelText(/, Share: /);
       expect(rows.map(row => row.props.accessibilityLabel.split(',')[0])).toEqual(names);
     });
+
+  test('after a sort that fails offline, the cached order can be chosen again', async () => {
+    const workspace = await openPlanWithSales();
+    await pressText('All 3');
+    await setConnected(workspace, false);
+    await pressLabel('Sort by Store');
+
+    await pressLabel('Sort by Units');
+
+    await expectStoreOrder(['Store 12', 'Harbour Road', 'Market Square']);
+  });
 
   test('with large text it is sorted from a menu', async () => {
     setWindow({ fontScale: 2 });

@@ -1,7 +1,7 @@
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import { useRequestCodeMutation } from '../../api/authApi';
@@ -19,6 +19,7 @@ import { Logo } from './Logo';
 
 export const SignInPage = ({ navigation }) => {
   const { t, i18n } = useTranslation();
+  const insets = useSafeAreaInsets();
   const expiredEmail = useSelector(state => state.session.expiredEmail);
   const [requestCode] = useRequestCodeMutation();
   const form = useForm({ defaultValues: { email: expiredEmail ?? '' } });
@@ -31,7 +32,11 @@ export const SignInPage = ({ navigation }) => {
   });
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.page}
+    >
       <SafeAreaView style={styles.page}>
         <ScrollContent contentContainerStyle={styles.content}>
           <View style={styles.brand}>

@@ -18,7 +18,7 @@ const describePlanScope = (plan, format) =>
   format.details(
     plan.chainName,
     plan.storeName,
-    format.unbrokenPeriod(plan.startDate, plan.endDate)
+    format.nonBreakingPeriod(plan.startDate, plan.endDate)
   );
 
 /** @returns {StatisticsRow[]} */

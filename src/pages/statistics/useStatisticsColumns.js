@@ -8,7 +8,7 @@ import { AMOUNT_COLUMNS } from './statisticsRows';
 
 const PERCENT_WIDTH = 68;
 const MAX_AMOUNT_WIDTH = 110;
-const CHARACTER_WIDTH = 6.8;
+const FIGURE_CHARACTER_WIDTH = 6.8;
 // Four figures share a phone's width, so they are shortened. The report has them in full.
 const MIN_ROUNDED_AMOUNT = 1000;
 const MIN_COMPACT_AMOUNT = 1_000_000;
@@ -37,7 +37,7 @@ export const useStatisticsColumns = (nameLabel, rows) => {
   const maxAmountLength = useMemo(() => findMaxAmountLength(rows, format), [rows, format]);
   const amountWidth = Math.max(
     Math.min(freeWidth, MAX_AMOUNT_WIDTH),
-    maxAmountLength * CHARACTER_WIDTH
+    maxAmountLength * FIGURE_CHARACTER_WIDTH
   );
 
   return [

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   cell: { justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
-  firstLine: { marginBottom: -spacing.lg },
+  firstLine: { justifyContent: 'flex-end' },
   label: { alignItems: 'center', flexDirection: 'row', gap: 2, maxWidth: '100%' },
   text: { flexShrink: 1 },
   figureText: { textAlign: 'right' },

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-import { findTextFaults } from './textFaults';
+import { findTextLayoutErrors } from './textLayout';
 import { scaleText, getTextScale } from './textScale';
 
 const SETTLE_DELAY_MS = 500;
@@ -57,7 +57,7 @@ export const captureScreen = async (page, { language, fileName, isWhole, isLoadi
     await waitForLayout(page);
   }
   await page.screenshot({ path: `${getOutputDirectory(language)}/${fileName}.png` });
-  expect.soft(await page.evaluate(findTextFaults)).toEqual([]);
+  expect.soft(await page.evaluate(findTextLayoutErrors)).toEqual([]);
   if (language === 'en' && getTextScale() === 1) await checkAccessibility(page);
   await page.setViewportSize(viewport);
 };

@@ -2,18 +2,18 @@
  * Runs in the browser. Returns a description of each text on the current screen that leaves the
  * viewport, or breaks inside a word or a number.
  */
-export const findTextFaults = () => {
+export const findTextLayoutErrors = () => {
   // An e-mail address or a URL may have to break anywhere.
   const ADDRESS_PATTERN = /[@/]/;
   const root = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
 
-  const scrollsSideways = element =>
+  const scrollsHorizontally = element =>
     Boolean(element) &&
-    (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+    (getComputedStyle(element).overflowX === 'auto' || scrollsHorizontally(element.parentElement));
 
-  const leavesViewport = element => {
+  const overflowsViewport = element => {
     const { left, right } = element.getBoundingClientRect();
-    return (left < 0 || right > window.innerWidth) && !scrollsSideways(element);
+    return (left < 0 || right > window.innerWidth) && !scrollsHorizontally(element);
   };
 
   const spansLines = (node, { 0: word, index }) => {
@@ -35,7 +35,7 @@ export const findTextFaults = () => {
   return [...root.querySelectorAll('[dir=auto], [dir=auto] span')]
     .filter(element => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
     .flatMap(element => [
-      leavesViewport(element) && `outside the viewport: ${element.textContent}`,
+      overflowsViewport(element) && `outside the viewport: ${element.textContent}`,
       ...findBrokenWords(element).map(([word]) => `broken word: ${word}`),
     ])
     .filter(Boolean);
