@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, tones, TOUCH_TARGET_SIZE } from '../globalStyles';
 import { useIsLargeText } from '../hooks/useIsLargeText';
-import { Icon } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -32,7 +32,9 @@ export const Banner = ({
       aria-live="polite"
       style={[styles.banner, isFullWidth && styles.fullWidth, { backgroundColor }]}
     >
-      {icon && <Icon name={icon} size={18} color={color} />}
+      {icon && (
+        <LineIcon variant={title ? 'body' : 'caption'} name={icon} size={18} color={color} />
+      )}
       <View style={styles.text}>
         {Boolean(title) && (
           <Text variant="bodyStrong" style={{ color }}>

@@ -1,6 +1,8 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { radius, spacing, tones, TOUCH_TARGET_SIZE } from '../globalStyles';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -30,18 +32,26 @@ export const Chip = ({
 /** Chips that wrap, inside a form or a card. */
 export const ChipGroup = ({ children }) => <View style={styles.group}>{children}</View>;
 
-/** Chips that scroll sideways, as a page's toolbar. */
-export const ChipBar = ({ children }) => (
-  <ScrollView
-    horizontal
-    keyboardShouldPersistTaps="handled"
-    showsHorizontalScrollIndicator={false}
-    style={styles.bar}
-    contentContainerStyle={styles.barContent}
-  >
-    {children}
-  </ScrollView>
-);
+/** Chips that scroll sideways, as a page's toolbar. Large text hides most, so it has a scrollbar. */
+export const ChipBar = ({ children }) => {
+  const scrollRef = useRef(null);
+  const isLargeText = useIsLargeText();
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={isLargeText}
+      persistentScrollbar
+      // iOS has no persistent scrollbar.
+      onContentSizeChange={() => isLargeText && scrollRef.current?.flashScrollIndicators()}
+      style={styles.bar}
+      contentContainerStyle={styles.barContent}
+    >
+      {children}
+    </ScrollView>
+  );
+};
 
 const styles = StyleSheet.create({
   target: {

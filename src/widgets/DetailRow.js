@@ -5,12 +5,17 @@ import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Text } from './Text';
 
 /** A label and its value on one line, or on two when they do not fit or the text is large. */
-export const DetailRow = ({ label, value, children }) => (
-  <View style={!useIsLargeText() && styles.row}>
-    <Text color="secondaryText">{label}</Text>
-    {children ?? <Text style={styles.value}>{value}</Text>}
-  </View>
-);
+export const DetailRow = ({ label, value, children }) => {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={isLargeText ? styles.column : styles.row}>
+      <Text variant={isLargeText ? 'caption' : 'body'} color="secondaryText">
+        {label}
+      </Text>
+      {children ?? <Text style={styles.value}>{value}</Text>}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {
@@ -20,5 +25,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
+  column: { marginBottom: spacing.xs },
   value: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../globalStyles';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Text } from './Text';
 
 /**
@@ -8,7 +9,7 @@ import { Text } from './Text';
  * @param {{label: string, value: string, color?: string}[]} props.figures
  */
 export const KeyFigures = ({ figures }) => (
-  <View style={styles.row}>
+  <View style={useIsLargeText() ? styles.column : styles.row}>
     {figures.filter(Boolean).map(({ label, value, color }) => (
       <View key={label} accessible style={styles.figure}>
         <Text variant="title" color={color}>
@@ -24,5 +25,6 @@ export const KeyFigures = ({ figures }) => (
 
 const styles = StyleSheet.create({
   row: { columnGap: spacing.lg, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  column: { gap: spacing.md },
   figure: { flexGrow: 1, maxWidth: '100%' },
 });

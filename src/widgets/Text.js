@@ -2,7 +2,7 @@ import { Text as NativeText } from 'react-native';
 
 import { colors, typography } from '../globalStyles';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 // Large type is already legible, and doubling it would not fit a phone.
 const MAX_HEADING_SCALES = { display: 1.2, headline: 1.3, title: 1.5, heading: 1.75 };
 

@@ -1,6 +1,7 @@
 import { createWorkspace } from '../e2e/support/api';
 import { fillField, getText, openApp, pressButton } from '../e2e/support/app';
 import { createActivePlan, getDate } from '../e2e/support/plans';
+import { waitForLayout } from './support/capture';
 import { openCardList, searchList, captureNoResults } from './support/navigation';
 import { STATE_HANDLERS } from './support/responses';
 import {
@@ -148,6 +149,8 @@ defineScene('entries--next-page-failed', ['manager'], async context => {
   const retryButton = page.getByRole('button', { name: t('common.loadMoreFailed') });
   await page.mouse.move(100, 400);
   while (!(await retryButton.isVisible())) await page.mouse.wheel(0, 600);
+  // Scaled text lengthens the rows, which moves the button.
+  await waitForLayout(page);
   await retryButton.scrollIntoViewIfNeeded();
   await capture();
 });

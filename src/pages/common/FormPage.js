@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../globalStyles';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { ActionBar } from '../../widgets/ActionBar';
 import { Banner } from '../../widgets/Banner';
 import { Button } from '../../widgets/Button';
@@ -27,15 +28,19 @@ export const FormPage = ({
   const { t } = useTranslation();
   const formError = useFormState({ control: form.control }).errors.root?.message;
 
+  // With large text it follows the fields: two stacked buttons and a keyboard would hide them.
+  const isLargeText = useIsLargeText();
+  const secondaryButton = secondaryAction && (
+    <Button variant="outlined" style={styles.secondaryButton} {...secondaryAction} />
+  );
+
   const footer = (
     <>
       {Boolean(formError) && (
         <Banner isFullWidth tone="error" icon="alert-circle" message={formError} />
       )}
       <ActionBar hasEqualWidths>
-        {secondaryAction && (
-          <Button variant="outlined" style={styles.secondaryButton} {...secondaryAction} />
-        )}
+        {!isLargeText && secondaryButton}
         <Button
           label={submitLabel ?? t('common.save')}
           isLoading={isSubmitting}
@@ -49,7 +54,10 @@ export const FormPage = ({
   return (
     <Page isForm offlineMessage={t('sync.offlineForm')} footer={footer} {...pageProps}>
       <FormProvider {...form}>
-        <ScrollContent contentContainerStyle={styles.fields}>{children}</ScrollContent>
+        <ScrollContent contentContainerStyle={styles.fields}>
+          {children}
+          {isLargeText && secondaryButton}
+        </ScrollContent>
       </FormProvider>
     </Page>
   );

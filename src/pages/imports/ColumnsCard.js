@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing, TOUCH_TARGET_SIZE } from '../../globalStyles';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon } from '../../widgets/Icon';
 import { OptionSheet } from '../../widgets/OptionSheet';
 import { Text } from '../../widgets/Text';
@@ -12,6 +13,8 @@ import { DecisionCard } from './QuestionCard';
 const ChoiceRow = ({ choice, onChange }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const isLargeText = useIsLargeText();
+  const textStyle = !isLargeText && styles.text;
   const label = choice.label ?? t(`imports.choices.${choice.key}`);
   const selected = choice.options.find(({ value }) => value === choice.value);
   const text = selected?.label ?? t('common.choose');
@@ -23,20 +26,27 @@ const ChoiceRow = ({ choice, onChange }) => {
         onPress={() => setIsOpen(true)}
         style={styles.row}
       >
-        <Text color="secondaryText" style={styles.label}>
-          {label}
-        </Text>
+        {!isLargeText && (
+          <Text color="secondaryText" style={styles.label}>
+            {label}
+          </Text>
+        )}
         <View style={styles.value}>
-          <Text variant="bodyMedium" color={selected ? 'text' : 'primary'} style={styles.text}>
+          {isLargeText && (
+            <Text variant="caption" color="secondaryText">
+              {label}
+            </Text>
+          )}
+          <Text variant="bodyMedium" color={selected ? 'text' : 'primary'} style={textStyle}>
             {text}
           </Text>
           {Boolean(selected?.detail) && (
-            <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.text}>
+            <Text variant="caption" color="secondaryText" numberOfLines={1} style={textStyle}>
               {selected.detail}
             </Text>
           )}
           {Boolean(choice.hint) && (
-            <Text variant="caption" color="secondaryText" style={styles.text}>
+            <Text variant="caption" color="secondaryText" style={textStyle}>
               {choice.hint}
             </Text>
           )}

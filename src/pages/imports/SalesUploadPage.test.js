@@ -76,7 +76,7 @@ test('an ambiguous number blocks the upload until it is answered', async () => {
   const workspace = await openPreview({
     getChanges: (_preview, body) => ({ numberExample, ...(!body.decimalSeparator && question) }),
   });
-  expect(screen.getByText('Answer above to continue')).toBeOnTheScreen();
+  expect(screen.getByText('Answer to continue')).toBeOnTheScreen();
   expect(screen.queryByText('Upload 2 rows')).toBeNull();
 
   await pressText('3.000 is 3000');

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  files: { marginLeft: spacing.gutter, marginRight: spacing.md, maxHeight: 144 },
+  files: { marginLeft: spacing.gutter, marginRight: spacing.md, maxHeight: 176 },
   row: {
     alignItems: 'flex-end',
     flexDirection: 'row',

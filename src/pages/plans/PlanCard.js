@@ -9,6 +9,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { ROUTES } from '../../navigation/routes';
 import { Card } from '../../widgets/Card';
 import { ProgressStatusChip } from '../../widgets/ProgressStatusChip';
+import { SplitRow } from '../../widgets/SplitRow';
 import { Text } from '../../widgets/Text';
 import { QueuedSalesNote } from '../sales/QueuedSalesNote';
 import { PlanBar } from './PlanBar';
@@ -54,12 +55,12 @@ export const PlanCard = memo(({ plan, hasPeriod = true, hasChain = true, isRow =
       </View>
       {isLargeText && details}
       {isPublished && <PlanBar plan={plan} />}
-      <View style={styles.footer}>
+      <SplitRow>
         <Text variant="caption" color="secondaryText" style={styles.amounts}>
           {describeAmounts(plan)}
         </Text>
         <ProgressStatusChip status={plan.progressStatus} />
-      </View>
+      </SplitRow>
       <QueuedSalesNote plan={plan} />
     </Card>
   );
@@ -69,12 +70,5 @@ const styles = StyleSheet.create({
   borderless: { borderRadius: 0, borderWidth: 0, paddingVertical: spacing.md },
   heading: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   names: { flex: 1 },
-  footer: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    justifyContent: 'space-between',
-  },
   amounts: { flexShrink: 1 },
 });

@@ -14,7 +14,7 @@ import { getCurrencyOptions } from '../../localization/regions';
 import { countDaysBetween, getPeriod } from '../../utilities/dates';
 import { findPeriodError, roundEstimate } from '../../utilities/plans';
 import { requireText } from '../../utilities/validation';
-import { Chip, ChipBar } from '../../widgets/Chip';
+import { Chip, ChipBar, ChipGroup } from '../../widgets/Chip';
 import { AmountField } from '../../widgets/form/AmountField';
 import { DateField } from '../../widgets/form/DateField';
 import { Field } from '../../widgets/form/Field';
@@ -173,7 +173,7 @@ export const PeriodFields = () => {
   return (
     <>
       <Field label={t('plans.form.period')}>
-        <ChipBar>{Object.entries(PERIOD_SHORTCUTS).map(renderShortcut)}</ChipBar>
+        <ChipGroup>{Object.entries(PERIOD_SHORTCUTS).map(renderShortcut)}</ChipGroup>
       </Field>
       <DateField name="startDate" label={t('plans.form.startDate')} rules={{ deps: 'endDate' }} />
       <DateField name="endDate" label={t('plans.form.endDate')} rules={{ validate }} />

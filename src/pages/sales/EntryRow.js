@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMembership } from '../../hooks/useMembership';
 import { ROUTES } from '../../navigation/routes';
 import { ListRow } from '../../widgets/ListRow';
@@ -28,7 +29,8 @@ export const EntryRow = memo(({ entry, titleField = 'store' }) => {
   const navigation = useNavigation();
   const format = useFormat();
   const membership = useMembership();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { write, isVoided } = entry;
   const isOwn = write || entry.enteredBy === membership?.uid;
 
@@ -48,9 +50,10 @@ export const EntryRow = memo(({ entry, titleField = 'store' }) => {
       ? format.amount(entry.value, entry)
       : format.columnValue(entry.value, entry);
   const lineWidth = (titles[titleField].length + amountText.length) * WINDOW_WIDTH_PER_CHARACTER;
-  const isStacked = write
-    ? width / fontScale < MIN_REGULAR_WIDTH
-    : amountText.length > MAX_SHORT_AMOUNT_LENGTH && width / fontScale < lineWidth;
+  const hasRoom = write
+    ? width >= MIN_REGULAR_WIDTH
+    : amountText.length <= MAX_SHORT_AMOUNT_LENGTH || width >= lineWidth;
+  const isStacked = isLargeText || !hasRoom;
   const amount = (
     <View style={[styles.amount, !isStacked && styles.inlineAmount]}>
       <WriteStatusChip status={write?.status} />

@@ -7,6 +7,7 @@ import { Card } from '../../widgets/Card';
 import { CardRows } from '../../widgets/CardRows';
 import { ProgressStatusChip } from '../../widgets/ProgressStatusChip';
 import { SectionHeader } from '../../widgets/SectionHeader';
+import { SplitRow } from '../../widgets/SplitRow';
 import { Text } from '../../widgets/Text';
 import { Touchable } from '../../widgets/Touchable';
 import { PlanBar } from '../plans/PlanBar';
@@ -30,12 +31,12 @@ const ChainBar = ({ row, hasDivider, onPress }) => {
         <Text variant="title">{format.percent(row.fulfilmentPercent)}</Text>
       </View>
       <PlanBar plan={row} />
-      <View style={[styles.line, styles.wrapping]}>
+      <SplitRow>
         <Text variant="caption" color="secondaryText" style={styles.amounts}>
           {describeAmounts(row)}
         </Text>
         <ProgressStatusChip status={row.progressStatus} />
-      </View>
+      </SplitRow>
     </Touchable>
   );
 };
@@ -65,7 +66,6 @@ const styles = StyleSheet.create({
   row: { gap: 6, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   divider: { borderColor: colors.border, borderTopWidth: 1 },
   line: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
-  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between' },
   names: { flex: 1 },
   amounts: { flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMembership } from '../../hooks/useMembership';
 import { Card } from '../../widgets/Card';
 import { Text } from '../../widgets/Text';
@@ -15,14 +16,20 @@ export const TaskProgressCard = ({ task }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const ownUid = useMembership().uid;
+  // Large text turns the stepper into a left-aligned column.
+  const isCentered = !useIsLargeText();
   const history = buildTaskHistory(task);
   const event = history.findLast(({ status }) => status === task.status);
 
   return (
     <Card>
       <TaskStepper status={task.status} pastStatuses={history.map(({ status }) => status)} />
-      <View style={styles.footer}>
-        <Text variant="caption" color="secondaryText" style={styles.caption}>
+      <View style={[styles.footer, isCentered && styles.centeredRow]}>
+        <Text
+          variant="caption"
+          color="secondaryText"
+          style={[styles.caption, isCentered && styles.centeredText]}
+        >
           {event
             ? format.details(
                 describeEvent(event, { ownUid, t, format }),
@@ -44,10 +51,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
-    justifyContent: 'center',
     marginBottom: -spacing.xs,
     marginTop: spacing.xs,
     paddingTop: spacing.md,
   },
-  caption: { flexShrink: 1, textAlign: 'center' },
+  caption: { flexShrink: 1 },
+  centeredRow: { justifyContent: 'center' },
+  centeredText: { textAlign: 'center' },
 });

@@ -8,6 +8,7 @@ import { useFormat, useToday } from '../../hooks/useFormat';
 import { useMembership } from '../../hooks/useMembership';
 import { ROUTES } from '../../navigation/routes';
 import { Avatar } from '../../widgets/Avatar';
+import { SplitRow } from '../../widgets/SplitRow';
 import { StatusChip } from '../../widgets/StatusChip';
 import { Text } from '../../widgets/Text';
 import { Touchable } from '../../widgets/Touchable';
@@ -42,7 +43,7 @@ export const TaskRow = memo(({ listItem, hasStore = true }) => {
             task.assigneeUid !== uid && format.personName(task.assigneeName)
           )}
         </Text>
-        <View style={styles.footer}>
+        <SplitRow style={styles.footer}>
           <View style={styles.chips}>
             <TaskStatusChip status={task.status} />
             <WriteStatusChip status={task.writeStatus} />
@@ -57,7 +58,7 @@ export const TaskRow = memo(({ listItem, hasStore = true }) => {
           >
             {describeDueDate(task, { today, t, format })}
           </Text>
-        </View>
+        </SplitRow>
       </View>
     </Touchable>
   );
@@ -66,14 +67,7 @@ export const TaskRow = memo(({ listItem, hasStore = true }) => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
   text: { flex: 1, gap: 2 },
-  footer: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 6,
-    justifyContent: 'space-between',
-    marginTop: 6,
-  },
+  footer: { marginTop: 6 },
   chips: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', gap: 6 },
   dueDate: { flexShrink: 1 },
 });

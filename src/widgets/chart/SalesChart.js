@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, TOUCH_TARGET_SIZE } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { BarPlot, BarSelection, canLabelTargetLine } from './BarPlot';
@@ -16,23 +17,32 @@ import { useChartText } from './useChartText';
 
 const Readout = ({ label, value, onOpen }) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.readout}>
-      <Text variant="caption" color="secondaryText" style={styles.readoutText}>
-        {label} · <Text variant="captionStrong">{value}</Text>
-      </Text>
-      {onOpen && (
-        <Touchable
-          aria-label={`${t('sales.chart.entries')}: ${label}`}
-          onPress={onOpen}
-          style={styles.readoutAction}
-        >
-          <Text variant="captionStrong" color="primary">
-            {t('sales.chart.entries')}
-          </Text>
-        </Touchable>
+    <>
+      {isLargeText && (
+        <Text variant="caption" color="secondaryText" style={styles.readoutLabel}>
+          {label}
+        </Text>
       )}
-    </View>
+      <View style={styles.readout}>
+        <Text variant="caption" color="secondaryText" style={styles.readoutText}>
+          {!isLargeText && `${label} · `}
+          <Text variant="captionStrong">{value}</Text>
+        </Text>
+        {onOpen && (
+          <Touchable
+            aria-label={`${t('sales.chart.entries')}: ${label}`}
+            onPress={onOpen}
+            style={styles.readoutAction}
+          >
+            <Text variant="captionStrong" color="primary">
+              {t('sales.chart.entries')}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </>
   );
 };
 
@@ -138,6 +148,7 @@ const styles = StyleSheet.create({
   },
   // Two lines fit the minimum height, so the chart stays still while a drag changes the text.
   readoutText: { flex: 1, marginVertical: spacing.xs },
+  readoutLabel: { marginTop: spacing.sm },
   readoutAction: {
     alignItems: 'flex-end',
     justifyContent: 'center',

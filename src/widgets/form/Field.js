@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, spacing } from '../../globalStyles';
-import { Icon } from '../Icon';
+import { LineIcon } from '../LineIcon';
 import { Text } from '../Text';
 
 /** A form control with its label above, and its error or hint below. */
@@ -13,7 +13,7 @@ export const Field = ({ label, error, hint, children }) => (
     {children}
     {error ? (
       <View role="alert" aria-live="polite" style={styles.error}>
-        <Icon name="alert-circle" size={18} color={colors.error} />
+        <LineIcon variant="caption" name="alert-circle" size={18} color={colors.error} />
         <Text variant="caption" color="error" style={styles.errorText}>
           {error}
         </Text>
@@ -38,7 +38,7 @@ export const getBoxStyle = ({ isFocused, hasError, disabled }) => [
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  error: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
+  error: { flexDirection: 'row', gap: spacing.xs },
   errorText: { flex: 1 },
   box: {
     alignItems: 'center',

@@ -27,7 +27,7 @@ const checkAccessibility = async page => {
   expect.soft(findings).toEqual([]);
 };
 
-const waitForLayout = async page => {
+export const waitForLayout = async page => {
   await page.waitForTimeout(SETTLE_DELAY_MS);
   if (getTextScale() > 1) await scaleText(page);
 };
