@@ -20,6 +20,7 @@ export const useSubmit = (form, save) => {
     const json = JSON.stringify(values);
     const { savedJson, savedAt } = lastSaveRef.current;
     if (json === savedJson && performance.now() - savedAt < DOUBLE_TAP_INTERVAL_MS) return;
+    form.clearErrors('root');
     try {
       await save(values, ...args);
       lastSaveRef.current = { savedJson: json, savedAt: performance.now() };

@@ -45,6 +45,20 @@ test('saving offline says so and keeps the input', async () => {
   expect(screen.getByLabelText('Chain name')).toHaveDisplayValue('Green Cross');
 });
 
+test('saving again removes the earlier error', async () => {
+  const workspace = await createWorkspace();
+  await fillNewChain(workspace);
+  await setConnected(workspace, false);
+  await pressText('Save');
+  await screen.findByText(/Check your connection/);
+  await setConnected(workspace, true);
+  workspace.api.intercept('createChain', () => new Promise(() => {}));
+
+  await pressText('Save');
+
+  expect(screen.queryByText(/Check your connection/)).toBeNull();
+});
+
 test('closing an edited form asks first', async () => {
   await fillNewChain(await createWorkspace());
 

@@ -50,10 +50,12 @@ export const EntryRow = memo(({ entry, titleField = 'store' }) => {
       ? format.amount(entry.value, entry)
       : format.columnValue(entry.value, entry);
   const lineWidth = (titles[titleField].length + amountText.length) * WINDOW_WIDTH_PER_CHARACTER;
-  const hasRoom = write
-    ? width >= MIN_REGULAR_WIDTH
-    : amountText.length <= MAX_SHORT_AMOUNT_LENGTH || width >= lineWidth;
-  const isStacked = isLargeText || !hasRoom;
+  const isShort = !write && amountText.length <= MAX_SHORT_AMOUNT_LENGTH;
+  const requiredWidth = write ? MIN_REGULAR_WIDTH : lineWidth;
+  // With large text, every sum of money is stacked, so that a list's rows match.
+  const isStacked = isLargeText
+    ? !isShort || entry.metric === 'revenue'
+    : !isShort && width < requiredWidth;
   const amount = (
     <View style={[styles.amount, !isStacked && styles.inlineAmount]}>
       <WriteStatusChip status={write?.status} />

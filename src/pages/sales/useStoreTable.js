@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { salesApi } from '../../api/salesApi';
-import { spacing } from '../../globalStyles';
 import { useFormat, useToday } from '../../hooks/useFormat';
 import { usePagedList } from '../../hooks/useResource';
 import { ROUTES } from '../../navigation/routes';
@@ -13,16 +12,9 @@ const SERVER_SORT = { sortBy: 'actual', sortOrder: 'desc' };
 // Longer amounts do not fit a narrow phone. A store's own page has the exact figure.
 const MAX_AMOUNT_LENGTH = 13;
 const DIGIT_WIDTH = 9.5;
-const SEPARATOR_WIDTH = 4.5;
 const MIN_AMOUNT_WIDTHS = { units: 64, revenue: 80 };
 
-const estimateWidth = text =>
-  [...text].reduce(
-    (sum, character) => sum + (/[.,\s]/.test(character) ? SEPARATOR_WIDTH : DIGIT_WIDTH),
-    spacing.xs
-  );
-
-const useColumns = (plan, rows) => {
+const useColumns = (plan, rows, sort) => {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -40,7 +32,7 @@ const useColumns = (plan, rows) => {
     if (!lastEntryDate) return t('sales.stores.never');
     return lastEntryDate === today ? t('common.today') : format.date(lastEntryDate, 'short', false);
   };
-  const amountWidths = rows.map(row => estimateWidth(formatActual(row) ?? ''));
+  const maxAmountLength = Math.max(0, ...rows.map(row => formatActual(row)?.length ?? 0));
 
   return [
     {
@@ -54,7 +46,7 @@ const useColumns = (plan, rows) => {
     {
       key: 'actual',
       label: t(`sales.stores.amount.${plan.metric}`),
-      width: Math.max(MIN_AMOUNT_WIDTHS[plan.metric], ...amountWidths),
+      width: Math.max(MIN_AMOUNT_WIDTHS[plan.metric], maxAmountLength * DIGIT_WIDTH),
       getCell: row => ({ text: formatActual(row), isStrong: true }),
     },
     {
@@ -67,8 +59,10 @@ const useColumns = (plan, rows) => {
     },
     {
       key: 'lastEntryDate',
-      label: t('sales.stores.lastEntry'),
-      width: 90,
+      label: t('sales.stores.lastEntryShort'),
+      fullLabel: t('sales.stores.lastEntry'),
+      // Its label fills the column, so the sort arrow needs more room.
+      width: sort.sortBy === 'lastEntryDate' ? 90 : 78,
       getCell: row => ({
         text: formatLastEntry(row),
         warning: row.hasNoRecentFigures ? t('sales.stores.flagged') : undefined,
@@ -89,7 +83,7 @@ export const useStoreTable = (plan, { search, hasNoRecentFigures } = {}) => {
     hasNoRecentFigures: hasNoRecentFigures || undefined,
     ...(!isServerSort && sort),
   });
-  const columns = useColumns(plan, list.items);
+  const columns = useColumns(plan, list.items, sort);
 
   const openStore = ({ storeId, storeName }) =>
     navigation.navigate(ROUTES.PLAN_STORE, {

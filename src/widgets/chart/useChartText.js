@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { roundEstimate } from '../../utilities/plans';
 
 // A longer amount would not fit inside the chart on a narrow phone.
@@ -10,6 +11,8 @@ const MIN_COMPACT_TARGET = 1e6;
 export const useChartText = (series, measure) => {
   const { t } = useTranslation();
   const format = useFormat();
+  // A label that wraps for some days only would move the chart during a drag.
+  const dateStyle = useIsLargeText() ? 'short' : 'long';
   const { unit, buckets, points } = series;
 
   const formatAmount = value =>
@@ -22,12 +25,12 @@ export const useChartText = (series, measure) => {
     describeBar: bucket => ({ label: formatDates(bucket), value: formatAmount(bucket.value) }),
 
     describeRunningTotal: bucket => ({
-      label: t('sales.chart.totalThrough', { date: format.date(bucket.endDate, 'long') }),
+      label: t('sales.chart.totalThrough', { date: format.date(bucket.endDate, dateStyle) }),
       value: formatAmount(bucket.startOffset < points.at(-1).offset ? bucket.runningTotal : null),
     }),
 
     describeForecast: ({ value }) => ({
-      label: t('sales.chart.atThisPace', { date: format.date(buckets.at(-1).endDate, 'long') }),
+      label: t('sales.chart.atThisPace', { date: format.date(buckets.at(-1).endDate, dateStyle) }),
       value: formatEstimate(value),
     }),
 

@@ -20,12 +20,12 @@ export const TableHeader = ({ columns, sort, onSort }) => {
 
   return (
     <View style={styles.header}>
-      {columns.map(({ key, label }, index) => {
+      {columns.map(({ key, label, fullLabel = label }, index) => {
         const isSorted = key === sort.sortBy;
         return (
           <Touchable
             key={key}
-            aria-label={t(`common.sort.${isSorted ? sort.sortOrder : 'by'}`, { label })}
+            aria-label={t(`common.sort.${isSorted ? sort.sortOrder : 'by'}`, { label: fullLabel })}
             onPress={() => onSort(getNextSort(columns, sort, key))}
             style={[styles.cell, cellStyles[index], isStacked && index === 0 && styles.firstLine]}
           >

@@ -8,7 +8,7 @@ import { spacing } from '../../globalStyles';
  * @typedef {object} Column
  * @property {string} key The field that the column sorts by.
  * @property {string} label
- * @property {string} [fullLabel] Replaces a symbol in `label` where there is room.
+ * @property {string} [fullLabel] Replaces an abbreviated `label` in a list and for screen readers.
  * @property {number} [width] In dp, for every column but the first.
  * @property {(row: object) => Cell} getCell
  *
