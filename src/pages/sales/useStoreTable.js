@@ -52,7 +52,7 @@ const useColumns = (plan, rows, sort) => {
     {
       key: 'sharePercent',
       label: t('sales.stores.share'),
-      width: 56,
+      width: 60,
       getCell: ({ sharePercent }) => ({
         text: sharePercent === null ? null : format.percent(sharePercent),
       }),

@@ -21,7 +21,7 @@ import { spacing } from '../../globalStyles';
 
 // The margins of the page and the row.
 export const HORIZONTAL_INSET = 2 * (spacing.gutter + spacing.lg);
-const MIN_FIRST_COLUMN_WIDTH = 84;
+const MIN_FIRST_COLUMN_WIDTH = 80;
 export const MAX_WIDTH_SCALE = 1.3;
 
 export const SORT_ICONS = { asc: 'arrow-up', desc: 'arrow-down' };
