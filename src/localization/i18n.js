@@ -38,3 +38,6 @@ i18n.use(initReactI18next).init({
   // Text components never interpret markup. The PDF report escapes its own text.
   interpolation: { escapeValue: false },
 });
+
+// Spanish has no capital after a colon: "Guardado: hoy 9:14".
+i18n.services.formatter.add('lowercase', text => text.toLowerCase());

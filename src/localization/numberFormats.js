@@ -50,6 +50,13 @@ export const createNumberFormats = ({ locale, t }) => {
     return formatMoney(value, measure.currency, Number.isInteger(value) ? 0 : maxDecimals);
   };
 
+  const formatCompact = value => {
+    const [scale, name] = COMPACT_SCALES.find(([minimum]) => Math.abs(value) >= minimum) ?? [];
+    return scale
+      ? t(`common.compact.${name}`, { value: formatNumber(value / scale, 1) })
+      : formatNumber(value);
+  };
+
   return {
     number: formatNumber,
     value: formatValue,
@@ -66,12 +73,10 @@ export const createNumberFormats = ({ locale, t }) => {
     /** "52.0%" */
     percent: value => t('common.percent', { value: formatNumber(value, 1, 1) }),
     /** "12k" */
-    compact: value => {
-      const [scale, name] = COMPACT_SCALES.find(([minimum]) => Math.abs(value) >= minimum) ?? [];
-      return scale
-        ? t(`common.compact.${name}`, { value: formatNumber(value / scale, 1) })
-        : formatNumber(value);
-    },
+    compact: formatCompact,
+    /** "12k" or "12k EUR" */
+    compactValue: (value, { metric, currency }) =>
+      metric === 'revenue' ? `${formatCompact(value)}\u00a0${currency}` : formatCompact(value),
     /** "212 KB" */
     fileSize: sizeBytes => {
       const kilobytes = Math.ceil(sizeBytes / BYTES_PER_KILOBYTE);

@@ -12,7 +12,7 @@ const flattenStrings = (node, prefix = '') =>
 
 const getPlaceholdersByKey = strings =>
   Object.fromEntries(
-    flattenStrings(strings).map(([key, text]) => [key, (text.match(/{{.+?}}/g) ?? []).sort()])
+    flattenStrings(strings).map(([key, text]) => [key, (text.match(/{{\w+/g) ?? []).sort()])
   );
 
 /** Returns the first group of each match of `pattern` in the source files under `directory`. */

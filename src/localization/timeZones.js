@@ -12,10 +12,11 @@ export const describeTimeZone = (timeZone, language) =>
 const buildOption = (timeZone, language) => {
   const countries = moment.tz.zone(timeZone).countries();
   const names = countries.map(country => getCountryName(country, language));
+  const ellipsis = names.length > MAX_NAMED_COUNTRY_COUNT ? '…' : '';
   return {
     value: timeZone,
     label: describeTimeZone(timeZone, language),
-    detail: names.length <= MAX_NAMED_COUNTRY_COUNT ? names.join(', ') : undefined,
+    detail: `${names.slice(0, MAX_NAMED_COUNTRY_COUNT).join(', ')}${ellipsis}`,
   };
 };
 

@@ -74,6 +74,7 @@ const SHAPES = {
     </Card>
   ),
   photos: <Photos />,
+  tiles: <Tiles />,
   cards: <ProgressCards cardCount={4} />,
   dashboard: (
     <>

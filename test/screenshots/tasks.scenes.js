@@ -55,7 +55,7 @@ defineScene('tasks-filters', ['manager'], async context => {
 
 defineScene('tasks-from-dashboard', ['manager', 'employee'], async ({ page, t, capture }) => {
   await capture('dashboard');
-  await pressButton(page, `${t('dashboard.overdue')}:`);
+  await pressButton(page, new RegExp(`^${t('dashboard.overdue', { count: 1 })}s?:`));
   await capture('overdue');
 });
 
@@ -174,7 +174,10 @@ defineScene('submit-proof', [], async ({ page, request, t, capture }) => {
 
   await chooseFile(page, t('tasks.proof.camera'), await createCameraPhoto(page));
   await chooseFile(page, t('tasks.proof.file'), buildPdf(217_000));
-  await chooseFile(page, t('tasks.proof.file'), buildPdf(5 * 1024 * 1024));
+  await chooseFile(page, t('tasks.proof.file'), {
+    ...buildPdf(5 * 1024 * 1024),
+    name: 'catalogue.pdf',
+  });
   await capture('too-large');
 
   await pressButton(page, t('tasks.proof.submit'), { exact: true });

@@ -45,14 +45,14 @@ export const CountTiles = ({ dashboard }) => {
   return (
     <View style={styles.tiles}>
       <CountTile
-        label={t('dashboard.overdue')}
+        label={t('dashboard.overdue', { count: dashboard.overdueTaskCount })}
         count={dashboard.overdueTaskCount}
         icon="clock-alert-outline"
         isAlert={dashboard.overdueTaskCount > 0}
         onPress={() => openTasks('overdue')}
       />
       <CountTile
-        label={t('dashboard.openTasks')}
+        label={t('dashboard.openTasks', { count: dashboard.openTaskCount })}
         count={dashboard.openTaskCount}
         icon="clipboard-text-outline"
         onPress={() => openTasks('open')}

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../globalStyles';
@@ -8,7 +9,8 @@ const MIN_PAIR_WIDTH = 158;
 // Beyond it, a pair would be wider than a small phone's card.
 const MAX_WIDTH_SCALE = 1.6;
 
-const Count = ({ label, count, isProblem = false }) => {
+const Count = ({ name, count, isProblem = false }) => {
+  const { t } = useTranslation();
   const format = useFormat();
   return (
     <View accessible style={styles.count}>
@@ -16,7 +18,7 @@ const Count = ({ label, count, isProblem = false }) => {
         {format.number(count)}
       </Text>
       <Text variant="caption" color="secondaryText">
-        {label}
+        {t(`imports.counts.${name}`, { count })}
       </Text>
     </View>
   );
@@ -24,14 +26,15 @@ const Count = ({ label, count, isProblem = false }) => {
 
 /**
  * Four counts on one line, or two by two where they do not fit.
- * @param {{label: string, count: number, isProblem?: boolean}[]} props.counts
+ * @param {{name: string, count: number, isProblem?: boolean}[]} props.counts Each `name` is a key of
+ *   `imports.counts`.
  */
 export const CountRow = ({ counts }) => {
   const minWidth = MIN_PAIR_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_WIDTH_SCALE);
   return (
     <View style={styles.row}>
       {[counts.slice(0, 2), counts.slice(2)].map(([first, second]) => (
-        <View key={first.label} style={[styles.pair, { minWidth }]}>
+        <View key={first.name} style={[styles.pair, { minWidth }]}>
           <Count {...first} />
           <Count {...second} />
         </View>

@@ -16,12 +16,12 @@ export const OutcomeCard = ({ plan, preview: { summary, rows }, outcome }) => {
   const before = format.percent(summary.fulfilmentPercentBefore);
   const after = format.percent(outcome.fulfilmentPercent);
   const counts = [
-    { label: t('imports.counts.new'), count: outcome.newCount },
+    { name: 'new', count: outcome.newCount },
     outcome.addedCount > 0
-      ? { label: t('imports.counts.added'), count: outcome.addedCount }
-      : { label: t('imports.counts.replaced'), count: outcome.replacedCount },
-    { label: t('imports.counts.unchanged'), count: outcome.unchangedCount },
-    { label: t('imports.counts.invalid'), count: rows.invalidCount, isProblem: true },
+      ? { name: 'added', count: outcome.addedCount }
+      : { name: 'replaced', count: outcome.replacedCount },
+    { name: 'unchanged', count: outcome.unchangedCount },
+    { name: 'invalid', count: rows.invalidCount, isProblem: true },
   ];
 
   return (

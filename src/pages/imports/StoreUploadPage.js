@@ -40,10 +40,10 @@ const StoreChanges = ({ preview: { summary, rows, newStores, updatedStores } }) 
       <Card>
         <CountRow
           counts={[
-            { label: t('imports.counts.new'), count: summary.newCount },
-            { label: t('imports.counts.updated'), count: summary.updatedCount },
-            { label: t('imports.counts.unchanged'), count: summary.unchangedCount },
-            { label: t('imports.counts.invalid'), count: rows.invalidCount, isProblem: true },
+            { name: 'new', count: summary.newCount },
+            { name: 'updated', count: summary.updatedCount },
+            { name: 'unchanged', count: summary.unchangedCount },
+            { name: 'invalid', count: rows.invalidCount, isProblem: true },
           ]}
         />
       </Card>

@@ -41,7 +41,8 @@ export const ConversationRow = memo(({ conversation }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const [write] = useQueuedMessages(id);
+  const writes = useQueuedMessages(id);
+  const write = writes.find(({ status }) => status === 'failed') ?? writes[0];
   const preview = usePreview(conversation, write);
   const isLargeText = useIsLargeText();
   const lineCount = isLargeText ? 2 : 1;

@@ -18,6 +18,7 @@ export const PlansCard = ({ scope, name, canCreate = false }) => {
     <PreviewCard
       title={t('common.tabs.plans')}
       list={list}
+      skeleton="figureRows"
       maxRowCount={3}
       renderItem={plan => <PlanCard isRow hasChain={false} plan={plan} />}
       emptyMessage={t(scope.chainId ? 'plans.noneForChain' : 'plans.noneForStore')}

@@ -11,6 +11,7 @@ import { ActionBar } from '../../widgets/ActionBar';
 import { Card } from '../../widgets/Card';
 import { IconButton } from '../../widgets/IconButton';
 import { KeyFigures } from '../../widgets/KeyFigures';
+import { Skeleton } from '../../widgets/Skeleton';
 import { DetailPage } from '../common/DetailPage';
 import { withPlan } from '../plans/withPlan';
 import { AddEntryButton } from './AddEntryButton';
@@ -80,6 +81,7 @@ export const PlanStorePage = withPlan(({ plan, navigation, route }) => {
     >
       {() => (
         <>
+          {!resource.data && resource.isFetching && <Skeleton shape="tiles" />}
           {dailyTotals.length > 0 && (
             <StoreSummary plan={plan} store={store} dailyTotals={dailyTotals} />
           )}

@@ -60,7 +60,11 @@ export const SalesChartCard = ({ plan, store }) => {
           <LoadState isCompact resource={resource} skeleton="chart" />
         </View>
       )}
-      {dailyTotals && !hasFigures && <CardNote>{t('sales.chart.empty')}</CardNote>}
+      {dailyTotals && !hasFigures && (
+        <CardNote>
+          {t(plan.status === 'closed' ? 'sales.chart.noFigures' : 'sales.chart.empty')}
+        </CardNote>
+      )}
       {hasFigures && (
         <View style={styles.chart}>
           <SalesChart

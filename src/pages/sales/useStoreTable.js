@@ -26,7 +26,7 @@ const useColumns = (plan, rows, sort) => {
   );
   const formatActual = ({ actual }) => {
     if (actual === null) return null;
-    return isCompact ? format.compact(actual) : formatValue(actual, plan);
+    return isCompact ? format.compactValue(actual, plan) : formatValue(actual, plan);
   };
   const formatLastEntry = ({ lastEntryDate }) => {
     if (!lastEntryDate) return t('sales.stores.never');
@@ -52,7 +52,7 @@ const useColumns = (plan, rows, sort) => {
     {
       key: 'sharePercent',
       label: t('sales.stores.share'),
-      width: 60,
+      width: rows.some(({ sharePercent }) => sharePercent >= 100) ? 68 : 60,
       getCell: ({ sharePercent }) => ({
         text: sharePercent === null ? null : format.percent(sharePercent),
       }),

@@ -67,7 +67,7 @@ describe('the page', () => {
 
     await openStatistics(workspace);
 
-    ['42.9%', '3 of the 7 that were due', '66.7%', '2 of 3 completed'].forEach(text =>
+    ['42.9%', '3 of 7 in this period', '66.7%', '2 of 3 completed'].forEach(text =>
       expect(screen.getByText(text)).toBeOnTheScreen()
     );
   });

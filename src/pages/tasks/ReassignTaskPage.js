@@ -13,7 +13,11 @@ export const ReassignTaskPage = ({ route }) => {
   });
 
   return (
-    <FormPage {...useTaskUpdate(form, task)} title={t('tasks.reassign.title')}>
+    <FormPage
+      {...useTaskUpdate(form, task)}
+      title={t('tasks.reassign.title')}
+      subtitle={task.title}
+    >
       <AssigneeField
         chainId={task.chainId}
         fallbackText={task.assigneeName}

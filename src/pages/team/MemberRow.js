@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../globalStyles';
 import { useFormat } from '../../hooks/useFormat';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { ROUTES } from '../../navigation/routes';
@@ -25,7 +27,9 @@ export const MemberRow = ({ member }) => {
   const storeText =
     stores.length > 1 ? t('team.storeCount', { count: stores.length }) : stores[0]?.name;
   const callButton = !canReadTeam && !isSelf && Boolean(phone) && (
-    <IconButton icon="phone-outline" label={t('team.call', { name })} onPress={callPhone} />
+    <View style={styles.callButton}>
+      <IconButton icon="phone-outline" label={t('team.call', { name })} onPress={callPhone} />
+    </View>
   );
 
   return (
@@ -42,3 +46,7 @@ export const MemberRow = ({ member }) => {
     </ListRow>
   );
 };
+
+const styles = StyleSheet.create({
+  callButton: { marginRight: -spacing.md, marginVertical: -spacing.xs },
+});

@@ -38,7 +38,7 @@ export const useChartText = (series, measure) => {
       const amount =
         value < MIN_COMPACT_TARGET
           ? format.value(roundEstimate(value, measure), measure)
-          : format.compact(value);
+          : format.compactValue(value, measure);
       return t(`sales.chart.barTarget.${unit}`, { amount });
     },
 

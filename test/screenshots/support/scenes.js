@@ -107,7 +107,7 @@ export const definePageScenes = (name, { roles, requests, open, filter }) => {
       }
       if (state === 'offline-empty') {
         await waitUntilSettled(page);
-        await page.context().setOffline(true);
+        await goOffline(page);
       }
       await context.capture('', { isLoading: state === 'loading' });
     })
